@@ -1,0 +1,65 @@
+import { pathToFileURL } from 'node:url';
+import { buildStale } from './build.ts';
+import { run } from './run.ts';
+
+const SERVER_ENTRY = 'dist/server/cli.js';
+
+const buildAll = (): Promise<void> => buildStale('catalog', 'server', 'web');
+
+/** Runs the built command in this process, so that signals and the exit code are its own. */
+async function runCommand(args: string[]): Promise<void> {
+  process.argv = [process.execPath, SERVER_ENTRY, ...args];
+  await import(pathToFileURL(SERVER_ENTRY).href);
+}
+
+const tasks: Record<string, (args: string[]) => Promise<void>> = {
+  build: buildAll,
+
+  async start(args) {
+    await buildAll();
+    await runCommand(['start', ...args]);
+  },
+
+  async cli(args) {
+    await (args[0] === 'start' ? buildAll() : buildStale('catalog', 'server'));
+    await runCommand(args);
+  },
+
+  async dev() {
+    await buildStale('catalog', 'server');
+    await Promise.all([
+      run('rolldown', ['--config', 'apps/server/rolldown.config.ts', '--watch']),
+      run('node', ['--watch', SERVER_ENTRY, 'start']),
+      run('vite', [], { cwd: 'apps/app' }),
+    ]);
+  },
+
+  async test() {
+    await buildStale('catalog');
+    await run('jest', ['--projects', 'packages/domain', 'apps/app']);
+    await run('vitest', ['run', '--project', 'packages', '--project', 'sqlite']);
+  },
+
+  async 'test:full'(args) {
+    if (!args.includes('--only-added')) await runTask('test', []);
+    await buildAll();
+    await run('vitest', ['run', '--project', 'postgres']);
+    await run('playwright', ['test'], { cwd: 'e2e' });
+  },
+
+  async check() {
+    await buildStale('catalog');
+    for (const project of ['tsconfig.json', 'apps/app/tsconfig.json', 'apps/app/tsconfig.web.json']) {
+      await run('tsc', ['--project', project]);
+    }
+    await run('eslint', ['--max-warnings', '0', '.']);
+    await run('depcruise', ['apps/app/src', 'apps/server/src', 'packages/*/src']);
+    await run('prettier', ['--check', '--log-level', 'warn', '.']);
+  },
+};
+
+export async function runTask(name: string, args: string[]): Promise<void> {
+  const task = tasks[name];
+  if (!task) throw new Error(`Unknown task "${name}". Tasks: ${Object.keys(tasks).join(', ')}.`);
+  await task(args);
+}
