@@ -1,0 +1,88 @@
+import { accountErrors, ApiError, commonErrors, type Author, type Me, type NewMember } from '@anime/contract';
+import { usernameKey } from '@anime/domain/accounts';
+import { rankFor } from '@anime/domain/guild';
+import type { Updateable } from 'kysely';
+import { toFlag, type Db, type Tables } from '../../platform/db/schema.ts';
+import { newId } from '../../platform/ids.ts';
+import type { User } from './tables.ts';
+
+const AUTHOR_COLUMNS = ['id', 'username', 'avatarUrl', 'role', 'xp'] as const;
+
+export function toAuthor({ id, username, avatarUrl, role, xp }: Pick<User, (typeof AUTHOR_COLUMNS)[number]>): Author {
+  return { id, username, avatarUrl, role, rank: rankFor(xp).name };
+}
+
+export function toMe(user: User): Me {
+  const { email, xp, mutedUntil, createdAt } = user;
+  const flags = { adult: user.adult === 1, publicActivity: user.publicActivity === 1, banned: user.bannedAt !== null };
+  return { ...toAuthor(user), ...flags, email, xp, mutedUntil, createdAt };
+}
+
+/** A member who has not asked for deletion. */
+export function findUser(
+  db: Db,
+  by: 'id' | 'email' | 'usernameKey' | 'googleSubject',
+  value: string,
+): Promise<User | undefined> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where(by, '=', value)
+    .where('deletionRequestedAt', 'is', null)
+    .executeTakeFirst();
+}
+
+/** The authors of a page, in one query. Deleted members are absent. */
+export async function loadAuthors(db: Db, ids: Iterable<string | null>): Promise<Map<string, Author>> {
+  const wanted = [...new Set(ids)].filter((id) => id !== null);
+  if (wanted.length === 0) return new Map();
+  const rows = await db
+    .selectFrom('users')
+    .select(AUTHOR_COLUMNS)
+    .where('id', 'in', wanted)
+    .where('deletionRequestedAt', 'is', null)
+    .execute();
+  return new Map(rows.map((row) => [row.id, toAuthor(row)]));
+}
+
+/** Refuses a member who has asked for deletion, so that a late request recreates nothing. */
+export async function updateUser(db: Db, id: string, changes: Updateable<Tables['users']>): Promise<User> {
+  const user = await db
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', id)
+    .where('deletionRequestedAt', 'is', null)
+    .returningAll()
+    .executeTakeFirst();
+  if (!user) throw new ApiError(commonErrors.signedOut);
+  return user;
+}
+
+/** A transaction that starts by updating the member's row, so that their writes take turns on both engines. */
+export function asMember<Result>(db: Db, id: string, work: (trx: Db, user: User) => Promise<Result>): Promise<Result> {
+  return db.transaction().execute(async (trx) => work(trx, await updateUser(trx, id, { deletionRequestedAt: null })));
+}
+
+export async function insertUser(
+  db: Db,
+  { username, adult, publicActivity = adult }: NewMember,
+  identity: Pick<User, 'email' | 'createdAt'> &
+    Partial<Pick<User, 'passwordHash' | 'googleSubject' | 'emailVerifiedAt'>>,
+): Promise<User> {
+  const user = await db
+    .insertInto('users')
+    .values({
+      ...identity,
+      id: newId(),
+      username,
+      usernameKey: usernameKey(username),
+      adult: toFlag(adult),
+      publicActivity: toFlag(publicActivity),
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (user) return user;
+  const holder = await db.selectFrom('users').select('id').where('email', '=', identity.email).executeTakeFirst();
+  throw new ApiError(holder ? accountErrors.emailTaken : accountErrors.usernameTaken);
+}

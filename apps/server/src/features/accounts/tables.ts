@@ -1,0 +1,95 @@
+import type { Role } from '@anime/domain/accounts';
+import type { Generated, Selectable } from 'kysely';
+import type { Flag } from '../../platform/db/schema.ts';
+import { defineTables } from '../../platform/db/tables.ts';
+
+interface UsersTable {
+  id: string;
+  username: string;
+  usernameKey: string;
+  email: string;
+  emailVerifiedAt: number | null;
+  /** Null for an account that only signs in with Google. */
+  passwordHash: string | null;
+  googleSubject: string | null;
+  role: Generated<Role>;
+  avatarUrl: string | null;
+  /** The sum of the member's live awards. */
+  xp: Generated<number>;
+  adult: Flag;
+  publicActivity: Flag;
+  bannedAt: number | null;
+  mutedUntil: number | null;
+  excludedFromRanking: Generated<Flag>;
+  createdAt: number;
+  deletionRequestedAt: number | null;
+}
+
+export type User = Selectable<UsersTable>;
+
+declare module '../../platform/db/schema.ts' {
+  interface Tables {
+    users: UsersTable;
+    sessions: { id: string; userId: string; tokenHash: string; device: string; createdAt: number; lastSeenAt: number };
+  }
+}
+
+export const accountTables = defineTables({
+  migrations: {
+    async '001-accounts'(db, { key }) {
+      await db.schema
+        .createTable('users')
+        .addColumn('id', key, (column) => column.primaryKey())
+        .addColumn('username', 'text', (column) => column.notNull())
+        .addColumn('usernameKey', key, (column) => column.notNull().unique())
+        .addColumn('email', key, (column) => column.notNull().unique())
+        .addColumn('emailVerifiedAt', 'bigint')
+        .addColumn('passwordHash', 'text')
+        .addColumn('googleSubject', key, (column) => column.unique())
+        .addColumn('role', 'text', (column) => column.notNull().defaultTo('member'))
+        .addColumn('avatarUrl', 'text')
+        .addColumn('xp', 'integer', (column) => column.notNull().defaultTo(0))
+        .addColumn('adult', 'integer', (column) => column.notNull())
+        .addColumn('publicActivity', 'integer', (column) => column.notNull())
+        .addColumn('bannedAt', 'bigint')
+        .addColumn('mutedUntil', 'bigint')
+        .addColumn('excludedFromRanking', 'integer', (column) => column.notNull().defaultTo(0))
+        .addColumn('createdAt', 'bigint', (column) => column.notNull())
+        .addColumn('deletionRequestedAt', 'bigint')
+        .execute();
+      await db.schema
+        .createTable('sessions')
+        .addColumn('id', key, (column) => column.primaryKey())
+        .addColumn('userId', key, (column) => column.notNull().references('users.id').onDelete('cascade'))
+        .addColumn('tokenHash', key, (column) => column.notNull().unique())
+        .addColumn('device', 'text', (column) => column.notNull())
+        .addColumn('createdAt', 'bigint', (column) => column.notNull())
+        .addColumn('lastSeenAt', 'bigint', (column) => column.notNull())
+        .execute();
+      await db.schema.createIndex('sessionsByUser').on('sessions').column('userId').execute();
+    },
+  },
+  privacy: {
+    users: {
+      owner: 'id',
+      onDeletion: 'erase',
+      exported: [
+        'id',
+        'username',
+        'email',
+        'emailVerifiedAt',
+        'googleSubject',
+        'role',
+        'avatarUrl',
+        'xp',
+        'adult',
+        'publicActivity',
+        'bannedAt',
+        'mutedUntil',
+        'excludedFromRanking',
+        'createdAt',
+      ],
+    },
+    sessions: { owner: 'userId', onDeletion: 'erase', exported: ['device', 'createdAt', 'lastSeenAt'] },
+  },
+});

@@ -1,0 +1,1 @@
+export { catalogFeature } from './routes.ts';

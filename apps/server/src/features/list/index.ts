@@ -1,0 +1,1 @@
+export { listFeature } from './routes.ts';

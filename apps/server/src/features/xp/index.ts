@@ -1,0 +1,1 @@
+export { xpFeature } from './routes.ts';

@@ -1,0 +1,6 @@
+import { defineFeature } from '../../platform/feature.ts';
+
+export const xpFeature = defineFeature({
+  routes: {},
+  start: () => ({}),
+});

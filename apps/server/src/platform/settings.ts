@@ -1,0 +1,48 @@
+import { resolve } from 'node:path';
+import * as z from 'zod';
+
+const toggle = z.stringbool({ error: 'use "on" ou "off"' });
+const address = z.url({ protocol: /^https?$/, error: 'use um endereço http(s)' });
+const PORT_ERROR = 'use um número de 0 a 65535';
+
+const environmentSchema = z.object({
+  PORT: z.coerce.number(PORT_ERROR).int(PORT_ERROR).min(0, PORT_ERROR).max(65535, PORT_ERROR).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: address.transform((url) => new URL(url).origin).optional(),
+  DATA_DIR: z
+    .string()
+    .transform((path) => resolve(path))
+    .prefault('.data'),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'use um endereço postgres://' }).optional(),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'], 'use debug, info, warn, error ou silent')
+    .default('info'),
+  RATE_LIMITS: toggle.default(true),
+  /** Addresses or ranges, comma separated, whose X-Forwarded-For is believed. */
+  TRUSTED_PROXIES: z.string().optional(),
+
+  CATALOG_SYNC: toggle.default(true),
+
+  ANILIST_URL: z
+    .union([z.literal('off'), address], 'use um endereço http(s) ou "off"')
+    .default('https://graphql.anilist.co'),
+});
+
+export type Settings = z.output<typeof environmentSchema> & { PUBLIC_URL: string };
+
+/** A mistake of the operator's, which the command line prints without a stack. */
+export class OperatorError extends Error {}
+
+export function localUrl(host: string, port: number): string {
+  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+}
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
+  const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
+  if (error) {
+    const faults = error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+    throw new OperatorError(['Configuração inválida:', ...faults].join('\n'));
+  }
+  return { ...data, PUBLIC_URL: data.PUBLIC_URL ?? localUrl(data.HOST, data.PORT) };
+}

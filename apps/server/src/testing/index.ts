@@ -1,0 +1,3 @@
+export { startPostgres, type TestPostgres } from './postgres.ts';
+export { startTestServer, type TestMember, type TestServer } from './test-server.ts';
+export { openTestSocket, type TestSocket } from './test-socket.ts';
