@@ -1,1 +1,0 @@
-export { adsFeature } from './routes.ts';

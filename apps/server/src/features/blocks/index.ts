@@ -1,1 +1,0 @@
-export { blocksFeature } from './routes.ts';

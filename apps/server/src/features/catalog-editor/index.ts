@@ -1,1 +1,0 @@
-export { catalogEditorFeature } from './routes.ts';

@@ -1,1 +1,0 @@
-export { catalogSyncFeature } from './routes.ts';

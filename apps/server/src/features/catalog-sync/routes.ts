@@ -1,6 +1,0 @@
-import { defineFeature } from '../../platform/feature.ts';
-
-export const catalogSyncFeature = defineFeature({
-  routes: {},
-  start: () => ({}),
-});

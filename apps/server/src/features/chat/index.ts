@@ -1,1 +1,0 @@
-export { chatFeature } from './routes.ts';

@@ -1,1 +1,0 @@
-export { commentsFeature } from './routes.ts';

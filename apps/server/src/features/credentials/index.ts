@@ -1,1 +1,0 @@
-export { credentialsFeature } from './routes.ts';

@@ -1,1 +1,0 @@
-export { editorialFeature } from './routes.ts';

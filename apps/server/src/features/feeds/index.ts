@@ -1,1 +1,0 @@
-export { feedsFeature } from './routes.ts';

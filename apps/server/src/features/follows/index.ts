@@ -1,1 +1,0 @@
-export { followsFeature } from './routes.ts';

@@ -1,1 +1,0 @@
-export { guildFeature } from './routes.ts';

@@ -1,1 +1,0 @@
-export { importsFeature } from './routes.ts';

@@ -1,1 +1,0 @@
-export { mediaFeature } from './routes.ts';

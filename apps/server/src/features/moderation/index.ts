@@ -1,1 +1,0 @@
-export { moderationFeature } from './routes.ts';

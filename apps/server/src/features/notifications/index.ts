@@ -1,1 +1,0 @@
-export { notificationsFeature } from './routes.ts';

@@ -1,1 +1,0 @@
-export { pollsFeature } from './routes.ts';

@@ -1,1 +1,0 @@
-export { privacyFeature } from './routes.ts';

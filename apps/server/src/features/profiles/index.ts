@@ -1,1 +1,0 @@
-export { profilesFeature } from './routes.ts';

@@ -1,1 +1,0 @@
-export { rankingFeature } from './routes.ts';

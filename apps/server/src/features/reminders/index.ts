@@ -1,1 +1,0 @@
-export { remindersFeature } from './routes.ts';

@@ -1,1 +1,0 @@
-export { scheduleFeature } from './routes.ts';

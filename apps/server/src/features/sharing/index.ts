@@ -1,1 +1,0 @@
-export { sharingFeature } from './routes.ts';

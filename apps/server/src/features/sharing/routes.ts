@@ -1,7 +1,0 @@
-import { sharingRoutes } from '@anime/contract';
-import { defineFeature } from '../../platform/feature.ts';
-
-export const sharingFeature = defineFeature({
-  routes: sharingRoutes,
-  start: () => ({}),
-});

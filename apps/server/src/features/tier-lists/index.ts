@@ -1,1 +1,0 @@
-export { tierListsFeature } from './routes.ts';

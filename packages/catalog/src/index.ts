@@ -1,0 +1,1 @@
+export { readSnapshot, type Snapshot } from './snapshot-files.ts';

@@ -1,0 +1,3 @@
+export { buildSearchIndex, type SearchIndex } from './build-index.ts';
+export { searchCatalog, SORT_ORDERS, type SearchQuery } from './search.ts';
+export { toWords } from './words.ts';
