@@ -20,3 +20,8 @@ export function communityDayStart(day: number): number {
 export function mondayOf(day: number): number {
   return day - ((day + 3) % 7);
 }
+
+/** `YYYY-MM-DD` on the community's calendar. */
+export function communityDate(instant: number): string {
+  return new Date(instant + COMMUNITY_OFFSET).toISOString().slice(0, 10);
+}

@@ -1,7 +1,7 @@
 import { accountErrors, ApiError, commonErrors, type Author, type Me, type NewMember } from '@anime/contract';
 import { usernameKey } from '@anime/domain/accounts';
 import { rankFor } from '@anime/domain/guild';
-import type { Updateable } from 'kysely';
+import type { UpdateObject } from 'kysely';
 import { toFlag, type Db, type Tables } from '../../platform/db/schema.ts';
 import { newId } from '../../platform/ids.ts';
 import type { User } from './tables.ts';
@@ -46,7 +46,7 @@ export async function loadAuthors(db: Db, ids: Iterable<string | null>): Promise
 }
 
 /** Refuses a member who has asked for deletion, so that a late request recreates nothing. */
-export async function updateUser(db: Db, id: string, changes: Updateable<Tables['users']>): Promise<User> {
+export async function updateUser(db: Db, id: string, changes: UpdateObject<Tables, 'users'>): Promise<User> {
   const user = await db
     .updateTable('users')
     .set(changes)

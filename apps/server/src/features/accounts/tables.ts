@@ -16,6 +16,11 @@ interface UsersTable {
   avatarUrl: string | null;
   /** The sum of the member's live awards. */
   xp: Generated<number>;
+  /** The list's revision counter. It lives here because raising it is also what locks the member's row. */
+  listRev: Generated<number>;
+  /** Changes when a backup is restored, which left the counter at `listEpochRev`. */
+  listEpoch: Generated<string>;
+  listEpochRev: Generated<number>;
   adult: Flag;
   publicActivity: Flag;
   bannedAt: number | null;
@@ -49,6 +54,9 @@ export const accountTables = defineTables({
         .addColumn('role', 'text', (column) => column.notNull().defaultTo('member'))
         .addColumn('avatarUrl', 'text')
         .addColumn('xp', 'integer', (column) => column.notNull().defaultTo(0))
+        .addColumn('listRev', 'integer', (column) => column.notNull().defaultTo(0))
+        .addColumn('listEpoch', 'text', (column) => column.notNull().defaultTo(''))
+        .addColumn('listEpochRev', 'integer', (column) => column.notNull().defaultTo(0))
         .addColumn('adult', 'integer', (column) => column.notNull())
         .addColumn('publicActivity', 'integer', (column) => column.notNull())
         .addColumn('bannedAt', 'bigint')

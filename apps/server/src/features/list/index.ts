@@ -1,1 +1,2 @@
 export { listFeature } from './routes.ts';
+export { readVotes } from './scores.ts';

@@ -1,1 +1,2 @@
 export { xpFeature } from './routes.ts';
+export { once, settleAwards, type AwardChange } from './service.ts';
