@@ -3,12 +3,66 @@ import type { PrivacyRegistry } from '../platform/db/privacy.ts';
 import type { Migrations, Tables } from '../platform/db/schema.ts';
 import { platformTables } from '../platform/db/tables.ts';
 import { accountsFeature } from './accounts/index.ts';
+import { adsFeature } from './ads/index.ts';
+import { blocksFeature } from './blocks/index.ts';
 import { catalogFeature } from './catalog/index.ts';
+import { catalogEditorFeature } from './catalog-editor/index.ts';
+import { catalogSyncFeature } from './catalog-sync/index.ts';
+import { chatFeature } from './chat/index.ts';
+import { commentsFeature } from './comments/index.ts';
+import { credentialsFeature } from './credentials/index.ts';
+import { editorialFeature } from './editorial/index.ts';
+import { feedsFeature } from './feeds/index.ts';
+import { followsFeature } from './follows/index.ts';
+import { guildFeature } from './guild/index.ts';
+import { importsFeature } from './imports/index.ts';
 import { listFeature } from './list/index.ts';
+import { mediaFeature } from './media/index.ts';
+import { moderationFeature } from './moderation/index.ts';
+import { notificationsFeature } from './notifications/index.ts';
 import { operationsFeature } from './operations/index.ts';
+import { pollsFeature } from './polls/index.ts';
+import { privacyFeature } from './privacy/index.ts';
+import { profilesFeature } from './profiles/index.ts';
+import { rankingFeature } from './ranking/index.ts';
+import { remindersFeature } from './reminders/index.ts';
+import { reviewsFeature } from './reviews/index.ts';
+import { scheduleFeature } from './schedule/index.ts';
+import { sharingFeature } from './sharing/index.ts';
+import { tierListsFeature } from './tier-lists/index.ts';
 import { xpFeature } from './xp/index.ts';
 
-export const features = [accountsFeature, catalogFeature, listFeature, operationsFeature, xpFeature] as const;
+export const features = [
+  accountsFeature,
+  adsFeature,
+  blocksFeature,
+  catalogFeature,
+  catalogEditorFeature,
+  catalogSyncFeature,
+  chatFeature,
+  commentsFeature,
+  credentialsFeature,
+  editorialFeature,
+  feedsFeature,
+  followsFeature,
+  guildFeature,
+  importsFeature,
+  listFeature,
+  mediaFeature,
+  moderationFeature,
+  notificationsFeature,
+  operationsFeature,
+  pollsFeature,
+  privacyFeature,
+  profilesFeature,
+  rankingFeature,
+  remindersFeature,
+  reviewsFeature,
+  scheduleFeature,
+  sharingFeature,
+  tierListsFeature,
+  xpFeature,
+] as const;
 
 const tableSets = [platformTables, ...features.map((feature) => feature.tables)];
 

@@ -3,3 +3,4 @@ export { asMember, findUser, insertUser, loadAuthors, toAuthor, toMe, updateUser
 export { accountsFeature } from './routes.ts';
 export { createAuthenticator, endSession, openSession } from './sessions.ts';
 export type { User } from './tables.ts';
+export { isUnblocked, isVisibleActivity, isVisibleAuthor } from './visibility.ts';

@@ -1,0 +1,1 @@
+export { adsFeature } from './routes.ts';

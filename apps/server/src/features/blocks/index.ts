@@ -1,0 +1,1 @@
+export { blocksFeature } from './routes.ts';

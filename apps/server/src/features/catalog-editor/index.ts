@@ -1,0 +1,1 @@
+export { catalogEditorFeature } from './routes.ts';

@@ -1,0 +1,1 @@
+export { catalogSyncFeature } from './routes.ts';

@@ -1,0 +1,6 @@
+import { defineFeature } from '../../platform/feature.ts';
+
+export const catalogSyncFeature = defineFeature({
+  routes: {},
+  start: () => ({}),
+});

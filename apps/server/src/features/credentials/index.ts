@@ -1,0 +1,1 @@
+export { credentialsFeature } from './routes.ts';

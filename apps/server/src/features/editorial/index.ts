@@ -1,0 +1,1 @@
+export { editorialFeature } from './routes.ts';

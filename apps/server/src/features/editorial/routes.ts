@@ -1,0 +1,7 @@
+import { editorialRoutes } from '@anime/contract';
+import { defineFeature } from '../../platform/feature.ts';
+
+export const editorialFeature = defineFeature({
+  routes: editorialRoutes,
+  start: () => ({}),
+});

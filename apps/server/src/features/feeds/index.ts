@@ -1,0 +1,1 @@
+export { feedsFeature } from './routes.ts';

@@ -1,0 +1,1 @@
+export { guildFeature } from './routes.ts';

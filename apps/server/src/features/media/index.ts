@@ -1,0 +1,1 @@
+export { mediaFeature } from './routes.ts';

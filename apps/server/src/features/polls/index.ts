@@ -1,0 +1,1 @@
+export { pollsFeature } from './routes.ts';

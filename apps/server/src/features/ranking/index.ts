@@ -1,0 +1,1 @@
+export { rankingFeature } from './routes.ts';

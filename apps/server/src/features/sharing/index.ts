@@ -1,0 +1,1 @@
+export { sharingFeature } from './routes.ts';

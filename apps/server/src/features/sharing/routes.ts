@@ -1,0 +1,7 @@
+import { sharingRoutes } from '@anime/contract';
+import { defineFeature } from '../../platform/feature.ts';
+
+export const sharingFeature = defineFeature({
+  routes: sharingRoutes,
+  start: () => ({}),
+});

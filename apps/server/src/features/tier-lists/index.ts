@@ -1,0 +1,1 @@
+export { tierListsFeature } from './routes.ts';
