@@ -38,9 +38,9 @@ function play(steps) {
   return { world, devices, sent };
 }
 
-test('ranges behave as a plain set', () => {
+test('ranges behave as a plain set', async () => {
   const members = (ranges) => [1, 2, 3, 4, 5, 6, 7, 8].filter((n) => contains(ranges, n));
-  holds(fc.array(range), fc.array(range), (rawA, rawB) => {
+  await holds(fc.array(range), fc.array(range), (rawA, rawB) => {
     const [a, b] = [union(rawA), union(rawB)];
     expect(members(union(a, b))).toEqual(members([...rawA, ...rawB]));
     expect(members(subtract(a, b))).toEqual(members(rawA).filter((n) => !contains(rawB, n)));
@@ -50,15 +50,15 @@ test('ranges behave as a plain set', () => {
   });
 });
 
-test('three devices converge, through lost replies, removals and changing totals', () => {
-  holds(history, (steps) => {
+test('three devices converge, through lost replies, removals and changing totals', async () => {
+  await holds(history, (steps) => {
     const { world, devices } = play(steps);
     for (const each of devices) expect(each.view()).toEqual(world.entry());
   });
 });
 
-test('replays are harmless', () => {
-  holds(history, (steps) => {
+test('replays are harmless', async () => {
+  await holds(history, (steps) => {
     const { world, devices, sent } = play(steps);
     const settled = world.entry();
     for (const [n, edits] of sent) devices[n].deliver(edits);
@@ -66,8 +66,8 @@ test('replays are harmless', () => {
   });
 });
 
-test('with a steady total, completed means all watched, and XP is one per episode plus the completion', () => {
-  holds(history, (steps) => {
+test('with a steady total, completed means all watched, and XP is one per episode plus the completion', async () => {
+  await holds(history, (steps) => {
     const entry = play(steps.filter((step) => 'device' in step)).world.entry();
     const isCompleted = entry.status === 'completed';
     expect(entry.earned).toEqual(intersect(entry.watched, [[1, 6]]));
@@ -76,10 +76,10 @@ test('with a steady total, completed means all watched, and XP is one per episod
   });
 });
 
-test('edits to different cells all survive, in any order of syncs', () => {
+test('edits to different cells all survive, in any order of syncs', async () => {
   const cells = [mark(1), mark(3), mark(5), set({ score: 7 }), set({ favorite: true }), set({ private: true })];
   const turn = fc.record({ device, syncing: fc.option(device) });
-  holds(
+  await holds(
     fc.shuffledSubarray(cells, { minLength: 6 }),
     fc.array(turn, { minLength: 6, maxLength: 6 }),
     (changes, turns) => {
@@ -101,8 +101,8 @@ test('edits to different cells all survive, in any order of syncs', () => {
   );
 });
 
-test("one device's optimistic view is the server's answer", () => {
-  holds(total, fc.array(fc.array(change, { maxLength: 5 })), (known, bursts) => {
+test("one device's optimistic view is the server's answer", async () => {
+  await holds(total, fc.array(fc.array(change, { maxLength: 5 })), (known, bursts) => {
     const world = createWorld(known);
     const phone = world.addDevice();
     for (const changes of bursts) {

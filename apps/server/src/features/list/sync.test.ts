@@ -92,7 +92,7 @@ test('XP equals the live awards after any edits', async () => {
   );
   const ana = await server.signUp();
   const devices = [deviceOf(ana), deviceOf(ana)];
-  for (const [n, next] of [...fc.sample(change, { seed: 2027, numRuns: 150 })].entries()) {
+  for (const [n, next] of (await fc.sample(change, { seed: 2027, numRuns: 150 })).entries()) {
     const { xp, entries } = await devices[n % 2](edit(n + 1, next, { baseRev: n }));
     const { removed, status, watched } = entries[0].entry;
     const awards = await db.selectFrom('xpAwards').select('points').where('userId', '=', ana.id).execute();
