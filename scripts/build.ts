@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { cpSync, existsSync, globSync, mkdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
 import { run } from './run.ts';
 
 interface Step {
@@ -31,9 +32,13 @@ const steps = {
     },
   },
   web: {
-    inputs: [...SHARED_INPUTS, 'apps/app/{src/**,web/**,*.ts,*.js}', `${SNAPSHOT}/**`],
+    inputs: [...SHARED_INPUTS, 'apps/app/{src/**,web/**,*.mts,*.json}', `${SNAPSHOT}/**`],
     output: 'dist/web',
-    build: () => run('vite', ['build', '--logLevel', 'warn'], { cwd: 'apps/app' }),
+    async build(): Promise<void> {
+      await run('vite', ['build', '--logLevel', 'warn'], { cwd: 'apps/app' });
+      for (const path of globSync('dist/web/assets/*.{js,css}'))
+        writeFileSync(`${path}.gz`, gzipSync(readFileSync(path)));
+    },
   },
 } satisfies Record<string, Step>;
 

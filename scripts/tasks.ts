@@ -1,3 +1,4 @@
+import { globSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
 import { buildStale } from './build.ts';
 import { run } from './run.ts';
@@ -35,7 +36,7 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
   },
 
   async test() {
-    await buildStale('catalog');
+    await buildStale('catalog', 'server');
     await run('jest', ['--projects', 'packages/domain', 'apps/app']);
     await run('vitest', ['run', '--project', 'packages', '--project', 'sqlite']);
   },
@@ -45,6 +46,7 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
     await buildAll();
     await run('vitest', ['run', '--project', 'postgres']);
     await run('playwright', ['test'], { cwd: 'e2e' });
+    await run('node', ['scripts/check-native.ts']);
   },
 
   async check() {
@@ -53,7 +55,7 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
       await run('tsc', ['--project', project]);
     }
     await run('eslint', ['--max-warnings', '0', '.']);
-    await run('depcruise', ['apps/app/src', 'apps/server/src', 'packages/*/src']);
+    await run('depcruise', ['apps/app/src', 'apps/server/src', ...globSync('packages/*/src')]);
     await run('prettier', ['--check', '--log-level', 'warn', '.']);
   },
 };

@@ -1,0 +1,10 @@
+module.exports = (api) => ({
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod re-exports namespaces, which React Native's preset leaves alone.
+    '@babel/plugin-transform-export-namespace-from',
+    api.env('test')
+      ? '@babel/plugin-transform-dynamic-import'
+      : ['transform-inline-environment-variables', { include: ['BACKEND_URL'] }],
+  ],
+});

@@ -1,0 +1,73 @@
+import type { Me, Session } from '@anime/contract';
+import { keyValue } from '../platform/key-value';
+import { readToken, watchToken, writeToken } from '../platform/token-vault';
+import { api } from './client';
+import { navigate } from './navigation';
+import { queryClient } from './query';
+import { useSession } from './session-state';
+
+const ME_KEY = 'me';
+const signOutListeners = new Set<() => Promise<unknown> | undefined>();
+
+/** Null for a visitor. */
+export function useMe(): Me | null {
+  return useSession((session) => session.me);
+}
+
+export function updateMe(changes: Partial<Me> & Pick<Me, 'id'>): void {
+  const { me } = useSession.getState();
+  const isNews = me && Object.entries(changes).some(([field, value]) => me[field as keyof Me] !== value);
+  if (isNews && me.id === changes.id) useSession.setState({ me: { ...me, ...changes } });
+}
+
+/** Offline, the stored copy stays. */
+export async function refreshMe(): Promise<void> {
+  if (useSession.getState().token) await api.getMe().then(updateMe, () => {});
+}
+
+/** Runs an action that needs an account, or opens the sign-in screen. */
+export function withMember(action: (me: Me) => unknown): void {
+  const { me } = useSession.getState();
+  if (me) action(me);
+  else navigate('SignIn');
+}
+
+export async function startSession({ token, user }: Session): Promise<void> {
+  keyValue.setItem(ME_KEY, JSON.stringify(user));
+  await writeToken(token);
+  useSession.setState({ token, me: user, hasExpired: false });
+}
+
+/** For what a feature keeps on the device about the member. Returns a function that stops listening. */
+export function onSignOut(wipe: () => Promise<unknown> | undefined): () => void {
+  signOutListeners.add(wipe);
+  return () => void signOutListeners.delete(wipe);
+}
+
+/** Forgets the session and wipes the member's data from this device. */
+export async function endSession(): Promise<void> {
+  const wipes = [...signOutListeners].map((wipe) => wipe());
+  useSession.setState({ token: null, me: null, hasExpired: false });
+  await Promise.all(wipes);
+}
+
+/** With the stored copy of the member, so that a cold start without network is still signed in. */
+async function loadSession(): Promise<void> {
+  const [token, stored] = [await readToken().catch(() => null), keyValue.getItem(ME_KEY)];
+  const session = token && stored ? { token, me: JSON.parse(stored) as Me } : { token: null, me: null };
+  useSession.setState({ ...session, isLoaded: true });
+  await refreshMe();
+}
+
+export function startSessionKeeping(): void {
+  useSession.subscribe(({ me, token }, previous) => {
+    if (me) keyValue.setItem(ME_KEY, JSON.stringify(me));
+    if (previous.token && !token) {
+      keyValue.removeItem(ME_KEY);
+      void writeToken(null);
+    }
+    if (previous.isLoaded && me?.id !== previous.me?.id) void queryClient.resetQueries();
+  });
+  watchToken(loadSession);
+  void loadSession();
+}

@@ -1,0 +1,1 @@
+export { SignInPrompt, Welcome } from './components/prompts';

@@ -1,0 +1,30 @@
+import type { ScreenDefinition } from '../../api';
+
+declare module '../../api/navigation' {
+  interface ScreenParams {
+    SignIn: undefined;
+    SignUp: undefined;
+    Terms: undefined;
+  }
+}
+
+export const accountScreens: ScreenDefinition[] = [
+  {
+    name: 'SignIn',
+    path: 'entrar',
+    title: 'Entrar',
+    load: async () => (await import('./screens/sign-in-screen')).SignInScreen,
+  },
+  {
+    name: 'SignUp',
+    path: 'criar-conta',
+    title: 'Criar conta',
+    load: async () => (await import('./screens/sign-up-screen')).SignUpScreen,
+  },
+  {
+    name: 'Terms',
+    path: 'termos',
+    title: 'Termos de uso',
+    load: async () => (await import('./screens/terms-screen')).TermsScreen,
+  },
+];

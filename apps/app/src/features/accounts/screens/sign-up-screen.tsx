@@ -1,0 +1,24 @@
+import { signUpSchema, type NewMember } from '@anime/contract';
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+import { api, goBack, replaceScreen, startSession } from '../../../api';
+import { Button, FormField, Screen, SubmitButton, useApiForm } from '../../../ui';
+import { EMAIL_FIELD, NEW_PASSWORD_FIELD, USERNAME_FIELD } from '../components/fields';
+import { NewMemberQuestions } from '../components/new-member-questions';
+
+export function SignUpScreen(): ReactElement {
+  const form = useApiForm(signUpSchema, { username: '', email: '', password: '' }, async (body) => {
+    await startSession(await api.signUp({ body }));
+    goBack();
+  });
+  return (
+    <Screen width="form">
+      <FormField form={form} name="username" {...USERNAME_FIELD} />
+      <FormField form={form} name="email" {...EMAIL_FIELD} />
+      <FormField form={form} name="password" {...NEW_PASSWORD_FIELD} />
+      <NewMemberQuestions control={form.control as unknown as Control<NewMember>} />
+      <SubmitButton form={form} label="Criar conta" />
+      <Button kind="link" label="Já tenho conta" onPress={() => replaceScreen('SignIn')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { GENRES } from '@anime/domain/catalog';
+import type { ReactElement } from 'react';
+import { useParams } from '../../../api';
+import { Screen } from '../../../ui';
+import { TitleList } from '../components/title-list';
+import { useSearch } from '../queries';
+
+export function TitlesScreen(): ReactElement {
+  const { studio, voice, genre } = useParams<'Titles'>();
+  return (
+    <Screen title={studio ?? voice ?? (genre && GENRES[genre])} width="wide" scroll={false}>
+      <TitleList pages={useSearch({ studio, voice, genre })} />
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { RankCard } from './components/rank-card';

@@ -1,0 +1,1 @@
+export const keyValue: Pick<Storage, 'getItem' | 'setItem' | 'removeItem'> = localStorage;

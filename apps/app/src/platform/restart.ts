@@ -1,0 +1,4 @@
+/** Starts over at Home. */
+export function restartApp(remount: () => void): void {
+  remount();
+}

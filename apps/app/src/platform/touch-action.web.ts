@@ -1,0 +1,4 @@
+/** The rules are in web/page.css. */
+export function touchAction(allowed: 'pan-y' | 'none'): object {
+  return { dataSet: { touch: allowed } };
+}

@@ -1,0 +1,49 @@
+import type { ScreenDefinition } from '../api';
+import { accountScreens } from '../features/accounts/screens';
+import { catalogScreens } from '../features/catalog/screens';
+import { listScreens } from '../features/list/screens';
+import { HomeScreen } from './screens/home-screen';
+
+declare module '../api/navigation' {
+  interface ScreenParams {
+    NotFound: undefined;
+  }
+}
+
+const composedScreens: ScreenDefinition[] = [
+  { name: 'Home', path: '', title: 'Início', tab: 'home', load: async () => HomeScreen },
+  {
+    name: 'Profile',
+    path: 'perfil',
+    title: 'Perfil',
+    tab: 'profile',
+    load: async () => (await import('./screens/profile-screen')).ProfileScreen,
+  },
+  {
+    name: 'Settings',
+    path: 'configuracoes',
+    title: 'Configurações',
+    load: async () => (await import('./screens/settings-screen')).SettingsScreen,
+  },
+  {
+    name: 'Anime',
+    path: 'anime/:animeId',
+    numbers: ['animeId'],
+    title: 'Anime',
+    load: async () => (await import('./screens/anime-screen')).AnimeScreen,
+  },
+  {
+    name: 'NotFound',
+    path: '*',
+    title: 'Página não encontrada',
+    load: async () => (await import('./screens/not-found-screen')).NotFoundScreen,
+  },
+];
+
+export const SCREENS: ScreenDefinition[] = [
+  composedScreens,
+  // One line per feature.
+  accountScreens,
+  catalogScreens,
+  listScreens,
+].flat();

@@ -1,0 +1,31 @@
+import { formatNumber } from '@anime/domain/text';
+import { rankFor } from '@anime/domain/guild';
+import Shield from 'lucide-react-native/icons/shield';
+import type { ReactElement } from 'react';
+import { navigate, queryClient, useMe } from '../../api';
+import { Welcome } from '../../features/accounts';
+import { useXp } from '../../features/list/state';
+import { Button, Chip, Row, Screen } from '../../ui';
+import { HOME_SECTIONS, Parts } from '../sections';
+
+function RankChip(): ReactElement {
+  const xp = useXp();
+  return (
+    <Chip icon={Shield} label={`${rankFor(xp).name} · ${formatNumber(xp)} XP`} onPress={() => navigate('Profile')} />
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const me = useMe();
+  const actions = (
+    <Row style={{ paddingRight: 8 }}>
+      {me ? <RankChip /> : <Button kind="soft" label="Entrar" onPress={() => navigate('SignIn')} />}
+    </Row>
+  );
+  return (
+    <Screen width="wide" actions={actions} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      {!me && <Welcome />}
+      <Parts of={HOME_SECTIONS} props={{}} />
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+// Stand-ins for the native halves only. Their state outlives `jest.resetModules()`, as a phone's outlives the app.
+import '@shopify/flash-list/jestSetup';
+import { device } from './device';
+
+const mockDevice = device;
+
+jest.mock('react-native-mmkv', () => ({
+  createMMKV({ id }) {
+    const file = (mockDevice.files[id] ??= new Map());
+    return {
+      getString: (key) => file.get(key),
+      getAllKeys: () => [...file.keys()],
+      remove: (key) => file.delete(key),
+      clearAll: () => file.clear(),
+      set(key, value) {
+        if (mockDevice.isFull) throw new Error('No space left on device');
+        file.set(key, value);
+      },
+    };
+  },
+}));
+
+jest.mock('react-native-keychain', () => ({
+  ACCESSIBLE: {},
+  getGenericPassword: async ({ service }) => mockDevice.keychain.get(service) ?? false,
+  setGenericPassword: async (username, password, { service }) =>
+    mockDevice.keychain.set(service, { username, password }),
+  resetGenericPassword: async ({ service }) => mockDevice.keychain.delete(service),
+}));
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure() {},
+  addEventListener: (listener) => mockDevice.watchNetwork(listener),
+}));
+
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
