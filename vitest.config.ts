@@ -7,6 +7,7 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: 'packages', include: ['packages/{catalog,contract}/src/**/*.test.ts'], testTimeout: 60_000 } },
+      { test: { ...server, name: 'data', include: ['checks/*.test.ts'] } },
       { test: { ...server, name: 'sqlite', exclude: ['**/*.full.test.ts'], env: { TEST_POSTGRES_URL: '' } } },
       { test: { ...server, name: 'postgres', globalSetup: 'apps/server/src/testing/postgres-setup.ts' } },
     ],

@@ -17,7 +17,7 @@ const steps = {
     inputs: [
       'package-lock.json',
       'packages/catalog/{src,records,synced}/**',
-      'packages/domain/src/{catalog,search,text}/**',
+      'packages/domain/src/{catalog,schedule,search,text}/**',
     ],
     output: SNAPSHOT,
     build: () => run('node', ['packages/catalog/src/build-snapshot.ts', SNAPSHOT]),

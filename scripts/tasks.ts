@@ -37,7 +37,7 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
 
   async test() {
     await buildStale('catalog', 'server');
-    await run('jest', ['--projects', 'packages/domain', 'apps/app']);
+    await run('jest', ['--forceExit', '--projects', 'packages/domain', 'apps/app']);
     await run('vitest', ['run', '--project', 'packages', '--project', 'sqlite']);
   },
 
@@ -47,6 +47,12 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
     await run('vitest', ['run', '--project', 'postgres']);
     await run('playwright', ['test'], { cwd: 'e2e' });
     await run('node', ['scripts/check-native.ts']);
+  },
+
+  async 'check:data'([folder]) {
+    if (!folder) throw new Error('Usage: npm run check:data -- FOLDER');
+    await buildStale('catalog');
+    await run('vitest', ['run', '--project', 'data'], { env: { CHECK_DATA: folder } });
   },
 
   async check() {

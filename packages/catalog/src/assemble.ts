@@ -4,7 +4,16 @@ import { createHash } from 'node:crypto';
 import { looksAdult } from './adult.ts';
 import { estimatePopularity } from './popularity.ts';
 import type { Snapshot } from './snapshot-files.ts';
-import { bangumiFacts, groupByMalId, newestPremiere, siteId, type BangumiItem } from './sources/bangumi-data.ts';
+import { deriveLatinNames } from './latin-names.ts';
+import type { ExportedFacts } from './sources/exported.ts';
+import {
+  bangumiFacts,
+  bundledFacts,
+  groupByMalId,
+  newestPremiere,
+  siteId,
+  type BangumiItem,
+} from './sources/bangumi-data.ts';
 import { bgmdFacts } from './sources/bgmd.ts';
 import type { PackageSources } from './sources/packages.ts';
 import type { WrittenRecord } from './sources/written.ts';
@@ -22,7 +31,7 @@ function mergeSources({ bangumi, subjects }: PackageSources, written: WrittenRec
     const anime = mergeFacts(
       titles.get(id) ?? blankAnime(id),
       'bangumi-data',
-      bangumiFacts(parts, bangumi, dataEndsAt),
+      bundledFacts(bangumiFacts(parts, bangumi, dataEndsAt), dataEndsAt),
     );
     titles.set(id, subject ? mergeFacts(anime, 'bgmd', bgmdFacts(subject)) : anime);
   }
@@ -39,8 +48,18 @@ function linkBothWays(titles: Map<number, Anime>): void {
 }
 
 /** The same inputs give the same bytes: nothing here reads a clock. */
-export function assembleSnapshot(sources: PackageSources, written: WrittenRecord[]): Snapshot {
+export function assembleSnapshot(
+  sources: PackageSources,
+  written: WrittenRecord[],
+  exported: ExportedFacts[],
+): Snapshot {
   const byId = mergeSources(sources, written);
+  for (const { id, source, facts } of exported) {
+    const anime = mergeFacts(byId.get(id) ?? blankAnime(id), source, facts);
+    if (anime.title) byId.set(id, anime);
+  }
+  for (const [id, title] of deriveLatinNames([...byId.values()]))
+    byId.set(id, mergeFacts(byId.get(id) as Anime, 'derived', { title }));
   linkBothWays(byId);
 
   const contenders = sources.rankedIds.slice(0, CONTENDERS);

@@ -1,4 +1,5 @@
 import type { Anime } from '@anime/domain/catalog';
+import { JAPANESE } from './latin-names.ts';
 
 /**
  * No open source counts viewers, so this guesses from what a record holds. It orders browsing and breaks near ties in
@@ -9,7 +10,7 @@ export function estimatePopularity(anime: Anime, rankPosition: number | undefine
   const acclaim = rankPosition === undefined ? 0 : 1 - Math.log(1 + rankPosition / 100) / Math.log(300);
   return (
     10 * Number(anime.synopsis !== null) +
-    4 * Number(anime.origins.title !== 'bangumi-data' || anime.title !== anime.titleNative) +
+    4 * Number(!JAPANESE.test(anime.title)) +
     2 * acclaim +
     1.5 * Number(anime.cast.length > 0) +
     0.8 * Number(isSeries) +

@@ -13,7 +13,7 @@ interface CallOptions {
 
 type Call<R extends Route> = (
   ...input: object extends RouteInput<R> ? [(RouteInput<R> & CallOptions)?] : [RouteInput<R> & CallOptions]
-) => Promise<R extends { produces: string } ? ArrayBuffer : RouteReply<R>>;
+) => Promise<R extends { produces: string } ? string : RouteReply<R>>;
 
 export type ApiClient = { [Name in keyof Routes]: Call<Routes[Name]> };
 
@@ -54,7 +54,7 @@ export function createApiClient({ baseUrl, getToken, onSignedOut }: ClientOption
           Authorization: token ? `Bearer ${token}` : undefined,
           'Content-Type': route.upload ? 'application/octet-stream' : input.body !== undefined && 'application/json',
         },
-        responseType: route.produces ? 'arraybuffer' : undefined,
+
         timeout: input.timeoutMs ?? (route.upload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS),
         signal: input.signal,
       });

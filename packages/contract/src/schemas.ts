@@ -7,8 +7,10 @@ import * as z from 'zod';
 export const idSchema = z.uuid({ error: 'Identificador inválido.' }).toLowerCase();
 export const idParams = z.object({ id: idSchema });
 
+const INSTANT_ERROR = 'Informe uma data e hora válidas.';
+
 /** An instant, in milliseconds since 1970. */
-export const instantSchema = integerSchema('O horário', 0, 4_102_444_800_000);
+export const instantSchema = z.int(INSTANT_ERROR).min(0, INSTANT_ERROR).max(Date.UTC(2100, 0), INSTANT_ERROR);
 
 /** A number in a path or a query. Only plain digits count, so "1e3" and "0x10" get the schema's own error. */
 export function fromDigits(schema: z.ZodType<number, number>): z.ZodType<number, unknown> {

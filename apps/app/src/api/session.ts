@@ -1,4 +1,5 @@
 import type { Me, Session } from '@anime/contract';
+import { isStaff } from '@anime/domain/accounts';
 import { keyValue } from '../platform/key-value';
 import { readToken, watchToken, writeToken } from '../platform/token-vault';
 import { api } from './client';
@@ -12,6 +13,10 @@ const signOutListeners = new Set<() => Promise<unknown> | undefined>();
 /** Null for a visitor. */
 export function useMe(): Me | null {
   return useSession((session) => session.me);
+}
+
+export function useIsStaff(): boolean {
+  return useSession(({ me }) => !!me && isStaff(me.role));
 }
 
 export function updateMe(changes: Partial<Me> & Pick<Me, 'id'>): void {

@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Suspense, type ReactElement } from 'react';
+import { Suspense, useEffect, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '../api';
@@ -7,7 +7,7 @@ import { startConnectionWatching } from '../api/connection';
 import { startSessionKeeping } from '../api/session';
 import { useSession } from '../api/session-state';
 import { useSocketKeeping } from '../api/socket';
-import { DialogHost, useIsDark } from '../ui';
+import { DialogHost, keepTime, useIsDark } from '../ui';
 import { ErrorBoundary } from './error-boundary';
 import { Navigation } from './navigation';
 import { MEMBER_SERVICES } from './sections';
@@ -19,6 +19,7 @@ export function App(): ReactElement {
   const isLoaded = useSession((session) => session.isLoaded);
   const memberId = useSession((session) => session.me?.id);
   useSocketKeeping();
+  useEffect(() => keepTime(), []);
   return (
     <SafeAreaProvider>
       <QueryClientProvider client={queryClient}>

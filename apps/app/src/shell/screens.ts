@@ -2,6 +2,9 @@ import type { ScreenDefinition } from '../api';
 import { accountScreens } from '../features/accounts/screens';
 import { catalogScreens } from '../features/catalog/screens';
 import { listScreens } from '../features/list/screens';
+import { scheduleScreens } from '../features/schedule/screens';
+import { catalogEditorScreens } from '../features/catalog-editor/screens';
+import { importScreens } from '../features/imports/screens';
 import { HomeScreen } from './screens/home-screen';
 
 declare module '../api/navigation' {
@@ -46,4 +49,7 @@ export const SCREENS: ScreenDefinition[] = [
   accountScreens,
   catalogScreens,
   listScreens,
+  scheduleScreens,
+  catalogEditorScreens,
+  importScreens,
 ].flat();

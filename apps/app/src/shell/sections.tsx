@@ -27,6 +27,7 @@ export const MEMBER_SERVICES: Part<{ userId: string }>[] = [
 
 export const HOME_SECTIONS: Part[] = [
   part(() => import('../features/list/components/continue-watching'), 'ContinueWatching'),
+  part(() => import('../features/schedule/components/today-shelf'), 'TodayShelf'),
   part(() => import('../features/catalog/components/top-shelf'), 'TopShelf'),
 ];
 
@@ -42,5 +43,6 @@ export const ANIME_TABS: { label: string; Content: Part<{ anime: AnimeDetail }> 
 
 /** For signed-in members. */
 export const SETTINGS_SECTIONS: Part[] = [
+  part(() => import('../features/imports/components/list-transfer'), 'ListTransfer'),
   part(() => import('../features/accounts/components/activity-switch'), 'ActivitySwitch'),
 ];

@@ -34,3 +34,6 @@ jest.mock('@react-native-community/netinfo', () => ({
 }));
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({}));
+jest.mock('@react-native-documents/picker', () => ({}));

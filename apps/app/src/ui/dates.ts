@@ -43,3 +43,29 @@ export function formatAgo(instant: number, now = Date.now()): string {
   if (age < DAY) return `há ${Math.floor(age / HOUR)} h`;
   return age < 30 * DAY ? `há ${formatCount(Math.floor(age / DAY), 'dia')}` : formatDate(localDate(instant));
 }
+
+/** "em 40 min", "em 3 h", "em 2 dias". */
+export function formatCountdown(instant: number, now: number): string {
+  const wait = instant - now;
+  if (wait < HOUR) return `em ${Math.max(1, Math.ceil(wait / MINUTE))} min`;
+  return wait < DAY ? `em ${Math.floor(wait / HOUR)} h` : `em ${formatCount(Math.floor(wait / DAY), 'dia')}`;
+}
+
+/** "06/01/2027 20:14", as `parseDateTime` reads it. */
+export function formatDateTime(instant: number): string {
+  return `${formatDate(localDate(instant))} ${formatTime(instant)}`;
+}
+
+export const DATE_TIME_HINT = 'Dia/mês/ano e hora, como 25/01/2027 14:30, no seu fuso.';
+
+/** Day first, as in Brazil, or ISO. Null for anything else, and for a date that does not exist. */
+export function parseDateTime(text: string): number | null {
+  const match = /^\s*(\d{1,4})[/.-](\d{1,2})[/.-](\d{1,4})[\s,T]+(?:[àa]s\s+)?(\d{1,2})(?:[:h](\d{2})?)\s*$/i.exec(
+    text,
+  );
+  const [first = 0, month = 0, third = 0, hour = 0, minute = 0] =
+    match?.slice(1).map((part) => Number(part ?? 0)) ?? [];
+  const [day, year] = first > 31 ? [third, first] : [first, third < 100 ? 2000 + third : third];
+  const date = new Date(year, month - 1, day, hour, minute);
+  return match && date.getDate() === day && date.getMonth() === month - 1 && minute < 60 ? date.getTime() : null;
+}

@@ -25,3 +25,4 @@ export * from './theme';
 export * from './toast';
 export * from './touchable';
 export * from './score-picker';
+export * from './clock';

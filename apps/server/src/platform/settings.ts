@@ -3,6 +3,10 @@ import * as z from 'zod';
 
 const toggle = z.stringbool({ error: 'use "on" ou "off"' });
 const address = z.url({ protocol: /^https?$/, error: 'use um endereço http(s)' });
+const addressOrOff = z.union(
+  [z.string().toLowerCase().pipe(z.literal('off')), address],
+  'use um endereço http(s) ou "off"',
+);
 const PORT_ERROR = 'use um número de 0 a 65535';
 
 const environmentSchema = z.object({
@@ -22,10 +26,18 @@ const environmentSchema = z.object({
   TRUSTED_PROXIES: z.string().optional(),
 
   CATALOG_SYNC: toggle.default(true),
+  OFFLINE_DATABASE_URL: address.default(
+    'https://github.com/cedya77/anime-offline-database/releases/download/latest/anime-offline-database.jsonl',
+  ),
+  BANGUMI_DATA_URL: address.default('https://unpkg.com/bangumi-data@0.3/dist/data.json'),
+  MYDUBLIST_URL: address.default(
+    'https://raw.githubusercontent.com/Joelis57/MyDubList/main/dubs/confidence/normal/dubbed_portuguese.json',
+  ),
+  ANN_URL: addressOrOff.default('https://cdn.animenewsnetwork.com/encyclopedia/api.xml'),
+  TMDB_URL: address.default('https://api.themoviedb.org/3'),
+  TMDB_KEY: z.string().optional(),
 
-  ANILIST_URL: z
-    .union([z.literal('off'), address], 'use um endereço http(s) ou "off"')
-    .default('https://graphql.anilist.co'),
+  ANILIST_URL: addressOrOff.default('https://graphql.anilist.co'),
 });
 
 export type Settings = z.output<typeof environmentSchema> & { PUBLIC_URL: string };

@@ -2,6 +2,13 @@ import * as z from 'zod';
 import { defineRoutes } from '../route.ts';
 
 export const operationRoutes = defineRoutes({
+  getConfig: {
+    method: 'GET',
+    path: '/config',
+    summary: 'What the operator has switched on',
+    access: 'visitor',
+    response: z.object({ anilist: z.boolean() }),
+  },
   getHealth: {
     method: 'GET',
     path: '/health',

@@ -4,8 +4,28 @@ import type { Anime, Source } from './record.ts';
 export type Facts = Partial<Omit<Anime, 'mal_id' | 'rank' | 'origins'>>;
 
 // Best first. Staff beat everything, written text beats synced text, and synced figures beat approximate ones.
-const FOR_TEXT: Source[] = ['staff', 'written', 'anime-offline-database', 'mydublist', 'bgmd', 'bangumi-data'];
-const FOR_FIGURES: Source[] = ['staff', 'anime-offline-database', 'mydublist', 'written', 'bangumi-data', 'bgmd'];
+const FOR_TEXT: Source[] = [
+  'staff',
+  'written',
+  'tmdb',
+  'ann',
+  'anime-offline-database',
+  'mydublist',
+  'bgmd',
+  'derived',
+  'bangumi-data',
+];
+const FOR_FIGURES: Source[] = [
+  'staff',
+  'anime-offline-database',
+  'mydublist',
+  'written',
+  'bangumi-data',
+  'bgmd',
+  'tmdb',
+  'ann',
+  'derived',
+];
 const FIGURES = new Set(['format', 'episodes', 'duration', 'season', 'year', 'status', 'score', 'dubbed']);
 
 function isEmpty(value: unknown): boolean {

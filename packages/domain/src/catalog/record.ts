@@ -20,6 +20,9 @@ export const SOURCES = {
   'bangumi-data': 'bangumi-data (CC BY 4.0)',
   mydublist: 'MyDubList (CC BY 4.0)',
   bgmd: 'bgmd',
+  derived: 'nome transliterado automaticamente',
+  ann: 'Anime News Network',
+  tmdb: 'TMDB (este produto usa a API do TMDB, mas não é endossado nem certificado por ele)',
 } as const;
 export type Source = keyof typeof SOURCES;
 
@@ -35,6 +38,18 @@ export const songSchema = z.object({
   title: z.string(),
   artist: z.string().optional(),
 });
+
+/** A weekly rule. */
+export const airingSchema = z.object({
+  firstAt: z.number(),
+  /** Null while the end is unknown. */
+  lastAt: z.number().nullable(),
+  /** When the source was last known to be current. */
+  knownAt: z.number(),
+});
+
+/** Staff's word that an episode airs at an instant. The weekly rule and the numbering go on from there. */
+export const anchorSchema = z.object({ episode: z.number(), airsAt: z.number() });
 
 /** What a row or a poster needs. Unknown values are null or empty, never guessed. */
 export const summarySchema = z.object({
@@ -54,6 +69,8 @@ export const summarySchema = z.object({
   genres: z.array(genreSchema),
   dubbed: z.boolean(),
   coverUrl: z.string().nullable(),
+  airing: airingSchema.nullable(),
+  anchors: z.array(anchorSchema),
 });
 export type AnimeSummary = z.infer<typeof summarySchema>;
 
@@ -68,6 +85,9 @@ export const animeSchema = summarySchema.extend({
   watchLinks: z.array(z.object({ name: z.string(), url: z.string() })),
   prequel: z.number().nullable(),
   sequel: z.number().nullable(),
+  annId: z.number().nullable(),
+  /** Such as "tv/209867". */
+  tmdbPath: z.string().nullable(),
   /** The source of each field that has a value. */
   origins: z.record(z.string(), z.enum(keysOf(SOURCES))),
 });
@@ -82,11 +102,14 @@ export const briefSchema = summarySchema.pick({
   duration: true,
   year: true,
   coverUrl: true,
+  airing: true,
+  anchors: true,
 });
 export type AnimeBrief = z.infer<typeof briefSchema>;
 
-export function toBrief({ title, titlePt, format, episodes, duration, year, coverUrl }: AnimeBrief): AnimeBrief {
-  return { title, titlePt, format, episodes, duration, year, coverUrl };
+export function toBrief(anime: AnimeBrief): AnimeBrief {
+  const { title, titlePt, format, episodes, duration, year, coverUrl, airing, anchors } = anime;
+  return { title, titlePt, format, episodes, duration, year, coverUrl, airing, anchors };
 }
 
 export function displayTitle(anime: Pick<AnimeSummary, 'title' | 'titlePt'>): string {
@@ -119,6 +142,10 @@ export function blankAnime(id: number): Anime {
     watchLinks: [],
     prequel: null,
     sequel: null,
+    airing: null,
+    anchors: [],
+    annId: null,
+    tmdbPath: null,
     origins: {},
   };
 }

@@ -1,5 +1,5 @@
 import type { Anime } from '../catalog/index.ts';
-import { buildTermTable, type TermTable } from './term-table.ts';
+import { addPostings, toTermTable, type Postings, type TermTable } from './term-table.ts';
 import { creditKey, toPhrase, toWords } from './words.ts';
 
 /** Plain JSON, built ahead of time so that a phone only has to parse it. Titles are positions in the catalog's order. */
@@ -26,11 +26,24 @@ function creditsOf({ studios, cast }: Searchable): string[] {
   return [...studios.map((name) => creditKey('studio', name)), ...voices.map((name) => creditKey('voice', name))];
 }
 
+const TITLES_PER_STEP = 250;
+
+/** Pauses between steps, so that a server can answer requests while it builds. */
+export function* buildSearchIndexInSteps(catalog: readonly Searchable[]): Generator<void, SearchIndex> {
+  const postings: Record<keyof SearchIndex, Postings> = { words: new Map(), phrases: new Map(), credits: new Map() };
+  for (const [position, anime] of catalog.entries()) {
+    const names = namesOf(anime);
+    addPostings(postings.words, position, wordsOf(anime, names));
+    addPostings(postings.phrases, position, names.map(toPhrase));
+    addPostings(postings.credits, position, creditsOf(anime));
+    if (position % TITLES_PER_STEP === 0) yield;
+  }
+  const words = toTermTable(postings.words);
+  yield;
+  return { words, phrases: toTermTable(postings.phrases), credits: toTermTable(postings.credits) };
+}
+
 export function buildSearchIndex(catalog: readonly Searchable[]): SearchIndex {
-  const names = catalog.map(namesOf);
-  return {
-    words: buildTermTable(catalog.map((anime, position) => wordsOf(anime, names[position] ?? []))),
-    phrases: buildTermTable(names.map((ofTitle) => ofTitle.map(toPhrase))),
-    credits: buildTermTable(catalog.map(creditsOf)),
-  };
+  const steps = buildSearchIndexInSteps(catalog);
+  for (let step = steps.next(); ; step = steps.next()) if (step.done) return step.value;
 }

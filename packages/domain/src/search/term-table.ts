@@ -8,15 +8,17 @@ export interface TermTable {
 /** Terms `from` up to, but not including, `to`. */
 export type Span = readonly [from: number, to: number];
 
-export function buildTermTable(termsPerTitle: Iterable<string>[]): TermTable {
-  const postings = new Map<string, number[]>();
-  termsPerTitle.forEach((terms, title) => {
-    for (const term of new Set(terms)) {
-      const titles = postings.get(term);
-      if (titles) titles.push(title);
-      else if (term) postings.set(term, [title]);
-    }
-  });
+export type Postings = Map<string, number[]>;
+
+export function addPostings(postings: Postings, title: number, terms: string[]): void {
+  for (const term of terms) {
+    const titles = postings.get(term);
+    if (!titles && term) postings.set(term, [title]);
+    else if (titles && titles.at(-1) !== title) titles.push(title);
+  }
+}
+
+export function toTermTable(postings: Postings): TermTable {
   const table: TermTable = { terms: [...postings.keys()].sort(), starts: [0], titles: [] };
   for (const term of table.terms) {
     for (const title of postings.get(term) ?? []) table.titles.push(title);

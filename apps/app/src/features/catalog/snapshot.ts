@@ -43,3 +43,7 @@ export async function detailOfSnapshot(id: number): Promise<AnimeDetail> {
     });
   return { ...anime, members: null, franchise: franchiseOf<IndexedAnime>(anime, (other) => byId.get(other)) };
 }
+
+export async function allSummaries(): Promise<IndexedAnime[]> {
+  return (await loadTitles()).titles;
+}

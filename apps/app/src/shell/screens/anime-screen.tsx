@@ -1,7 +1,8 @@
 import { displayTitle } from '@anime/domain/catalog';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { Suspense, useState, type ReactElement } from 'react';
-import { useParams } from '../../api';
+import { navigate, useIsStaff, useParams } from '../../api';
 import { About, Backdrop, Franchise, Hero, Sources, WatchLinks } from '../../features/catalog/components/detail';
 import { StaleNote, useAnime } from '../../features/catalog';
 import { Column, IconButton, Loaded, Screen, sharePage, Skeleton, TabStrip } from '../../ui';
@@ -11,7 +12,7 @@ const TAB_OPTIONS = ANIME_TABS.map(({ label }, value) => ({ value, label }));
 
 export function AnimeScreen(): ReactElement {
   const { animeId } = useParams<'Anime'>();
-  const query = useAnime(animeId);
+  const [query, isStaff] = [useAnime(animeId), useIsStaff()];
   const [tab, setTab] = useState(0);
   const Content = ANIME_TABS[tab]?.Content;
   const title = query.data && displayTitle(query.data);
@@ -22,7 +23,14 @@ export function AnimeScreen(): ReactElement {
       hidesTitle
       backdrop={query.data && <Backdrop animeId={animeId} />}
       actions={
-        title && <IconButton icon={Share2} label="Compartilhar" onPress={() => sharePage(title, `/anime/${animeId}`)} />
+        title && (
+          <>
+            {isStaff && (
+              <IconButton icon={Pencil} label="Corrigir anime" onPress={() => navigate('CatalogEditor', { animeId })} />
+            )}
+            <IconButton icon={Share2} label="Compartilhar" onPress={() => sharePage(title, `/anime/${animeId}`)} />
+          </>
+        )
       }
       onRefresh={query.refetch}
     >

@@ -6,6 +6,7 @@ import { api, endSession, navigate, useMe, usePreferences } from '../../api';
 import { useUnsentCount } from '../../features/list';
 import { Button, ListRow, openConfirmation, optionsOf, RadioGroup, Screen, Section, SwitchRow } from '../../ui';
 import { Parts, SETTINGS_SECTIONS } from '../sections';
+import { StaffTools } from '../staff-tools';
 
 const THEMES = optionsOf({ system: 'Igual ao do aparelho', dark: 'Escuro', light: 'Claro' });
 
@@ -44,6 +45,7 @@ export function SettingsScreen(): ReactElement {
         />
       </Section>
       {me && <Parts of={SETTINGS_SECTIONS} props={{}} />}
+      <StaffTools />
       <Section title="Sobre">
         <ListRow icon={FileText} label="Termos de uso" onPress={() => navigate('Terms')} />
       </Section>

@@ -1,5 +1,6 @@
 import type { Role } from '@anime/domain/accounts';
 import type { Generated, Selectable } from 'kysely';
+import { fromZero, owner, primary, required } from '../../platform/db/columns.ts';
 import type { Flag } from '../../platform/db/schema.ts';
 import { defineTables } from '../../platform/db/tables.ts';
 
@@ -44,8 +45,8 @@ export const accountTables = defineTables({
     async '001-accounts'(db, { key }) {
       await db.schema
         .createTable('users')
-        .addColumn('id', key, (column) => column.primaryKey())
-        .addColumn('username', 'text', (column) => column.notNull())
+        .addColumn('id', key, primary)
+        .addColumn('username', 'text', required)
         .addColumn('usernameKey', key, (column) => column.notNull().unique())
         .addColumn('email', key, (column) => column.notNull().unique())
         .addColumn('emailVerifiedAt', 'bigint')
@@ -53,26 +54,26 @@ export const accountTables = defineTables({
         .addColumn('googleSubject', key, (column) => column.unique())
         .addColumn('role', 'text', (column) => column.notNull().defaultTo('member'))
         .addColumn('avatarUrl', 'text')
-        .addColumn('xp', 'integer', (column) => column.notNull().defaultTo(0))
-        .addColumn('listRev', 'integer', (column) => column.notNull().defaultTo(0))
+        .addColumn('xp', 'integer', fromZero)
+        .addColumn('listRev', 'integer', fromZero)
         .addColumn('listEpoch', 'text', (column) => column.notNull().defaultTo(''))
-        .addColumn('listEpochRev', 'integer', (column) => column.notNull().defaultTo(0))
-        .addColumn('adult', 'integer', (column) => column.notNull())
-        .addColumn('publicActivity', 'integer', (column) => column.notNull())
+        .addColumn('listEpochRev', 'integer', fromZero)
+        .addColumn('adult', 'integer', required)
+        .addColumn('publicActivity', 'integer', required)
         .addColumn('bannedAt', 'bigint')
         .addColumn('mutedUntil', 'bigint')
-        .addColumn('excludedFromRanking', 'integer', (column) => column.notNull().defaultTo(0))
-        .addColumn('createdAt', 'bigint', (column) => column.notNull())
+        .addColumn('excludedFromRanking', 'integer', fromZero)
+        .addColumn('createdAt', 'bigint', required)
         .addColumn('deletionRequestedAt', 'bigint')
         .execute();
       await db.schema
         .createTable('sessions')
-        .addColumn('id', key, (column) => column.primaryKey())
-        .addColumn('userId', key, (column) => column.notNull().references('users.id').onDelete('cascade'))
+        .addColumn('id', key, primary)
+        .addColumn('userId', key, owner)
         .addColumn('tokenHash', key, (column) => column.notNull().unique())
-        .addColumn('device', 'text', (column) => column.notNull())
-        .addColumn('createdAt', 'bigint', (column) => column.notNull())
-        .addColumn('lastSeenAt', 'bigint', (column) => column.notNull())
+        .addColumn('device', 'text', required)
+        .addColumn('createdAt', 'bigint', required)
+        .addColumn('lastSeenAt', 'bigint', required)
         .execute();
       await db.schema.createIndex('sessionsByUser').on('sessions').column('userId').execute();
     },

@@ -1,3 +1,4 @@
+import { owner, required } from '../../platform/db/columns.ts';
 import { defineTables } from '../../platform/db/tables.ts';
 
 declare module '../../platform/db/schema.ts' {
@@ -11,9 +12,9 @@ export const blockTables = defineTables({
     async '002-blocks'(db, { key }) {
       await db.schema
         .createTable('blocks')
-        .addColumn('userId', key, (column) => column.notNull().references('users.id').onDelete('cascade'))
-        .addColumn('blockedId', key, (column) => column.notNull().references('users.id').onDelete('cascade'))
-        .addColumn('createdAt', 'bigint', (column) => column.notNull())
+        .addColumn('userId', key, owner)
+        .addColumn('blockedId', key, owner)
+        .addColumn('createdAt', 'bigint', required)
         .addPrimaryKeyConstraint('blocksKey', ['userId', 'blockedId'])
         .execute();
       await db.schema.createIndex('blocksByBlocked').on('blocks').column('blockedId').execute();

@@ -1,1 +1,2 @@
 export { catalogFeature } from './routes.ts';
+export { findFacts, nextCatalogSeq, replaceFacts, saveFacts } from './facts.ts';

@@ -10,7 +10,7 @@ import { catalogTables } from './tables.ts';
 
 declare module '../../platform/bus/bus.ts' {
   interface Topics {
-    catalogChanged: object;
+    titleOpened: { animeId: number };
   }
 }
 
@@ -46,6 +46,7 @@ export const catalogFeature = defineFeature({
       async getAnime({ params: { animeId } }) {
         const anime = catalog.get(animeId);
         if (!anime) throw new ApiError(catalogErrors.unknownAnime);
+        bus.publishLocally('titleOpened', { animeId });
         const { count = 0, sum = 0 } = (await readVotes(db, [animeId])).get(animeId) ?? {};
         const average = count > 0 ? Math.round((sum / count) * 100) / 100 : null;
         return { ...anime, members: { average, count }, franchise: franchiseOf(anime, catalog.get) };

@@ -1,4 +1,5 @@
 import type { ListStatus } from '@anime/domain/list';
+import { owner, primary, required } from '../../platform/db/columns.ts';
 import type { Flag } from '../../platform/db/schema.ts';
 import { defineTables } from '../../platform/db/tables.ts';
 
@@ -40,21 +41,21 @@ export const listTables = defineTables({
     async '011-list'(db, { key }) {
       await db.schema
         .createTable('listEntries')
-        .addColumn('userId', key, (column) => column.notNull().references('users.id').onDelete('cascade'))
-        .addColumn('animeId', 'integer', (column) => column.notNull())
-        .addColumn('rev', 'integer', (column) => column.notNull())
-        .addColumn('removed', 'integer', (column) => column.notNull())
-        .addColumn('status', 'text', (column) => column.notNull())
-        .addColumn('favorite', 'integer', (column) => column.notNull())
-        .addColumn('private', 'integer', (column) => column.notNull())
+        .addColumn('userId', key, owner)
+        .addColumn('animeId', 'integer', required)
+        .addColumn('rev', 'integer', required)
+        .addColumn('removed', 'integer', required)
+        .addColumn('status', 'text', required)
+        .addColumn('favorite', 'integer', required)
+        .addColumn('private', 'integer', required)
         .addColumn('score', 'integer')
         .addColumn('startedAt', 'text')
         .addColumn('finishedAt', 'text')
-        .addColumn('watched', 'text', (column) => column.notNull())
-        .addColumn('earned', 'text', (column) => column.notNull())
-        .addColumn('earnedCompletion', 'integer', (column) => column.notNull())
-        .addColumn('updatedAt', 'bigint', (column) => column.notNull())
-        .addColumn('stamps', 'text', (column) => column.notNull())
+        .addColumn('watched', 'text', required)
+        .addColumn('earned', 'text', required)
+        .addColumn('earnedCompletion', 'integer', required)
+        .addColumn('updatedAt', 'bigint', required)
+        .addColumn('stamps', 'text', required)
         .addColumn('importId', key)
         .addColumn('sourceTitle', 'text')
         .addColumn('sourceTotal', 'integer')
@@ -63,17 +64,17 @@ export const listTables = defineTables({
       await db.schema.createIndex('listEntriesByRev').on('listEntries').columns(['userId', 'rev']).execute();
       await db.schema
         .createTable('listDevices')
-        .addColumn('userId', key, (column) => column.notNull().references('users.id').onDelete('cascade'))
-        .addColumn('deviceId', key, (column) => column.notNull())
-        .addColumn('number', 'integer', (column) => column.notNull())
-        .addColumn('appliedSeq', 'bigint', (column) => column.notNull())
+        .addColumn('userId', key, owner)
+        .addColumn('deviceId', key, required)
+        .addColumn('number', 'integer', required)
+        .addColumn('appliedSeq', 'bigint', required)
         .addPrimaryKeyConstraint('listDevicesKey', ['userId', 'deviceId'])
         .execute();
       await db.schema
         .createTable('animeScores')
-        .addColumn('animeId', 'integer', (column) => column.primaryKey())
-        .addColumn('count', 'integer', (column) => column.notNull())
-        .addColumn('sum', 'integer', (column) => column.notNull())
+        .addColumn('animeId', 'integer', primary)
+        .addColumn('count', 'integer', required)
+        .addColumn('sum', 'integer', required)
         .execute();
     },
   },

@@ -3,7 +3,9 @@ import { defineFeature } from '../../platform/feature.ts';
 
 export const operationsFeature = defineFeature({
   routes: operationRoutes,
-  start: ({ db }) => ({
+  start: ({ db, settings }) => ({
+    getConfig: () => ({ anilist: settings.ANILIST_URL !== 'off' }),
+
     async getHealth() {
       await db.selectFrom('users').select('id').limit(1).execute();
       return { status: 'ok' as const };

@@ -1,4 +1,5 @@
 import type { XpKind } from '@anime/domain/guild';
+import { owner, required } from '../../platform/db/columns.ts';
 import { defineTables } from '../../platform/db/tables.ts';
 
 /**
@@ -27,13 +28,13 @@ export const xpTables = defineTables({
     async '010-xp'(db, { key }) {
       await db.schema
         .createTable('xpAwards')
-        .addColumn('userId', key, (column) => column.notNull().references('users.id').onDelete('cascade'))
-        .addColumn('animeId', 'integer', (column) => column.notNull())
-        .addColumn('kind', key, (column) => column.notNull())
-        .addColumn('first', 'integer', (column) => column.notNull())
-        .addColumn('last', 'integer', (column) => column.notNull())
-        .addColumn('points', 'integer', (column) => column.notNull())
-        .addColumn('createdAt', 'bigint', (column) => column.notNull())
+        .addColumn('userId', key, owner)
+        .addColumn('animeId', 'integer', required)
+        .addColumn('kind', key, required)
+        .addColumn('first', 'integer', required)
+        .addColumn('last', 'integer', required)
+        .addColumn('points', 'integer', required)
+        .addColumn('createdAt', 'bigint', required)
         .addPrimaryKeyConstraint('xpAwardsKey', ['userId', 'animeId', 'kind', 'last'])
         .execute();
     },

@@ -1,3 +1,4 @@
+import { primary, required } from './columns.ts';
 import type { PrivacyRegistry } from './privacy.ts';
 import type { Migrations, Tables } from './schema.ts';
 
@@ -15,18 +16,18 @@ export const platformTables = defineTables({
     async '000-platform'(db, { key }) {
       await db.schema
         .createTable('jobs')
-        .addColumn('id', key, (column) => column.primaryKey())
-        .addColumn('kind', 'text', (column) => column.notNull())
-        .addColumn('payload', 'text', (column) => column.notNull())
-        .addColumn('runAt', 'bigint', (column) => column.notNull())
-        .addColumn('attempts', 'integer', (column) => column.notNull())
+        .addColumn('id', key, primary)
+        .addColumn('kind', 'text', required)
+        .addColumn('payload', 'text', required)
+        .addColumn('runAt', 'bigint', required)
+        .addColumn('attempts', 'integer', required)
         .execute();
       await db.schema.createIndex('jobsByTime').on('jobs').column('runAt').execute();
       await db.schema
         .createTable('rateLimits')
-        .addColumn('key', key, (column) => column.primaryKey())
-        .addColumn('calls', 'integer', (column) => column.notNull())
-        .addColumn('resetAt', 'bigint', (column) => column.notNull())
+        .addColumn('key', key, primary)
+        .addColumn('calls', 'integer', required)
+        .addColumn('resetAt', 'bigint', required)
         .execute();
     },
   },

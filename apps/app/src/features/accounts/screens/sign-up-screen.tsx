@@ -1,8 +1,8 @@
 import { signUpSchema, type NewMember } from '@anime/contract';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
-import { api, goBack, replaceScreen, startSession } from '../../../api';
-import { Button, FormField, Screen, SubmitButton, useApiForm } from '../../../ui';
+import { api, goBack, navigate, replaceScreen, startSession } from '../../../api';
+import { Button, FormField, Screen, showToast, SubmitButton, useApiForm } from '../../../ui';
 import { EMAIL_FIELD, NEW_PASSWORD_FIELD, USERNAME_FIELD } from '../components/fields';
 import { NewMemberQuestions } from '../components/new-member-questions';
 
@@ -10,6 +10,7 @@ export function SignUpScreen(): ReactElement {
   const form = useApiForm(signUpSchema, { username: '', email: '', password: '' }, async (body) => {
     await startSession(await api.signUp({ body }));
     goBack();
+    showToast('Conta criada. Já tem uma lista?', { label: 'Importar', onPress: () => navigate('Import') });
   });
   return (
     <Screen width="form">

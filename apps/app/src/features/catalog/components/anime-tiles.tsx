@@ -26,11 +26,12 @@ export const AnimeCard = memo(function AnimeCard({
   onPress = openAnime,
   width,
   place,
-}: TileProps & { width?: number; place?: number | null }) {
+  caption,
+}: TileProps & { width?: number; place?: number | null; caption?: string }) {
   const title = displayTitle(anime);
-  const details = [place && `${place}º`, scoreOf(anime), place ? anime.year : describeAnime(anime)]
-    .filter(Boolean)
-    .join(' · ');
+  const details =
+    caption ??
+    [place && `${place}º`, scoreOf(anime), place ? anime.year : describeAnime(anime)].filter(Boolean).join(' · ');
   return (
     <Touchable
       role="link"
@@ -39,7 +40,7 @@ export const AnimeCard = memo(function AnimeCard({
       style={[styles.card, { width }]}
     >
       <Poster animeId={anime.mal_id} title={title} url={anime.coverUrl} />
-      <Text variant="caption" tone="muted" numberOfLines={1}>
+      <Text variant="caption" tone="muted" numberOfLines={2}>
         {details}
       </Text>
     </Touchable>

@@ -5,6 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { navigate, useMe } from '../../../api';
 import { Card, EmptyState, Row, Section, Skeleton, useIsWide } from '../../../ui';
+import { useImportAction } from '../import-action';
 import { useEntries, useEntry, useIsListLoading } from '../state';
 import { EntryLine } from './entry-line';
 
@@ -28,6 +29,7 @@ export function ContinueWatching(): ReactElement | null {
       entries.filter(({ entry }) => entry.status === 'watching').sort((a, b) => b.entry.updatedAt - a.entry.updatedAt),
     [entries],
   );
+  const [importAction, isNewcomer] = [useImportAction(), entries.length === 0];
   if (!me) return null;
   return (
     <Section title="Continuar assistindo" action={{ label: 'Ver tudo', onPress: () => navigate('MyList') }}>
@@ -43,8 +45,15 @@ export function ContinueWatching(): ReactElement | null {
           <EmptyState
             icon={ListChecks}
             title="Nada em andamento"
-            message="Marque um episódio e ele aparece aqui."
-            actions={[{ label: 'Explorar catálogo', onPress: () => navigate('Catalog') }]}
+            message={
+              isNewcomer
+                ? 'Encontre um anime, ou traga a lista que você já tem em outro lugar.'
+                : 'Marque um episódio e ele aparece aqui.'
+            }
+            actions={[
+              { label: 'Explorar catálogo', onPress: () => navigate('Catalog') },
+              ...(isNewcomer ? [importAction] : []),
+            ]}
           />
         </Card>
       )}

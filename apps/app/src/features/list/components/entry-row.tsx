@@ -6,6 +6,7 @@ import { IconButton } from '../../../ui';
 import { describeAnime } from '../../catalog';
 import { removeEntry } from '../actions';
 import { useEntry } from '../state';
+import { Behind } from './behind';
 import { EntryLine } from './entry-line';
 import { openEntryMenu } from './entry-menus';
 import { Swipeable } from './swipeable';
@@ -34,7 +35,16 @@ export const EntryRow = memo(function EntryRow({ animeId }: { animeId: number })
   return (
     <Swipeable onMove={() => openEntryMenu(item)} onRemove={() => removeEntry(item)}>
       <View style={styles.row}>
-        <EntryLine item={item} detail={detail.filter(Boolean).join(' · ')} trailing={menu} />
+        <EntryLine
+          item={item}
+          detail={
+            <>
+              <Behind item={item} />
+              {detail.filter(Boolean).join(' · ')}
+            </>
+          }
+          trailing={menu}
+        />
       </View>
     </Swipeable>
   );

@@ -22,6 +22,7 @@ import {
   useIsWide,
 } from '../../../ui';
 import { EntryRow } from '../components/entry-row';
+import { useImportAction } from '../import-action';
 import {
   filterEntries,
   inSection,
@@ -38,6 +39,7 @@ const renderRow = ({ item }: { item: ListedAnime }): ReactElement => <EntryRow a
 
 function EmptySection({ section, isListEmpty }: { section: ListSection; isListEmpty: boolean }): ReactElement {
   const [isLoading, isBroken] = [useIsListLoading(), useList((state) => state.isBroken)];
+  const importAction = useImportAction();
   if (isBroken) return <Notice tone="danger" message={STORAGE_FAILED} />;
   if (isLoading) return <Skeleton height={88} count={5} />;
   return (
@@ -45,7 +47,7 @@ function EmptySection({ section, isListEmpty }: { section: ListSection; isListEm
       icon={ListChecks}
       title={isListEmpty ? 'Sua lista está vazia' : `Nada em ${SECTIONS[section]}`}
       message="Encontre um anime e marque o que você já viu."
-      actions={[{ label: 'Explorar catálogo', onPress: () => navigate('Catalog') }]}
+      actions={[{ label: 'Explorar catálogo', onPress: () => navigate('Catalog') }, importAction]}
     />
   );
 }

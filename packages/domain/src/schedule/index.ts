@@ -1,0 +1,2 @@
+export * from './airings.ts';
+export * from './week.ts';
