@@ -8,6 +8,8 @@ import { migrate } from './platform/db/migrate.ts';
 import { createJobs } from './platform/jobs.ts';
 import { createLimiter, noLimits } from './platform/limiter.ts';
 import { createLogger, type Logger } from './platform/log.ts';
+import { createMailer } from './platform/mail.ts';
+import { openMonitor } from './platform/monitor.ts';
 import { createSockets } from './platform/realtime/sockets.ts';
 import type { Settings } from './platform/settings.ts';
 import { createDiskStorage } from './platform/storage/disk.ts';
@@ -26,7 +28,8 @@ export interface OpenContext {
 
 /** Everything that the features share, on a migrated database. Nothing listens or runs jobs yet. */
 export async function openContext(options: ContextOptions): Promise<OpenContext> {
-  const { settings, assets, now = Date.now, log = createLogger(settings) } = options;
+  const monitor = await openMonitor(options.settings);
+  const { settings, assets, now = Date.now, log = createLogger(settings, monitor.report) } = options;
   const engine = openEngine(settings);
   const { db } = engine;
   await migrate(engine, migrations);
@@ -44,10 +47,13 @@ export async function openContext(options: ContextOptions): Promise<OpenContext>
     jobs,
     authenticate,
     privacy,
+    purgeDeleted: engine.purgeDeleted,
     limiter: settings.RATE_LIMITS ? createLimiter(db, jobs, now) : noLimits,
     storage: createDiskStorage(join(settings.DATA_DIR, 'media')),
     sockets: createSockets(authenticate, bus, log),
     moderated: new Map(),
+    previews: new Map(),
+    mail: createMailer(settings),
   };
   for (const feature of features) Object.assign(platform, await feature.provide?.(platform));
 
@@ -57,6 +63,7 @@ export async function openContext(options: ContextOptions): Promise<OpenContext>
       await jobs.stop();
       await bus.close();
       await db.destroy();
+      await monitor.close();
     },
   };
 }

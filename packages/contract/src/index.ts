@@ -1,5 +1,6 @@
 export * from './client.ts';
 export * from './errors.ts';
+export * from './pages.ts';
 export * from './route.ts';
 export * from './routes.ts';
 export * from './schemas.ts';
@@ -24,6 +25,7 @@ export * from './features/moderation.ts';
 export * from './features/notifications.ts';
 export * from './features/operations.ts';
 export * from './features/polls.ts';
+export * from './features/posts.ts';
 export * from './features/privacy.ts';
 export * from './features/profiles.ts';
 export * from './features/ranking.ts';

@@ -50,6 +50,9 @@ export const authorSchema = z.object({
 });
 export type Author = z.infer<typeof authorSchema>;
 
+export const likesSchema = z.object({ likes: z.number(), liked: z.boolean() });
+export type Likes = z.infer<typeof likesSchema>;
+
 /** The kinds of member content, which are reported and hidden alike. */
 export const CONTENT_TYPES = ['chat', 'comment', 'review', 'tierlist', 'poll', 'article', 'profile', 'image'] as const;
 export type ContentType = (typeof CONTENT_TYPES)[number];

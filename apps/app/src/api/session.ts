@@ -8,7 +8,7 @@ import { queryClient } from './query';
 import { useSession } from './session-state';
 
 const ME_KEY = 'me';
-const signOutListeners = new Set<() => Promise<unknown> | undefined>();
+const signOutListeners = new Set<() => Promise<unknown>>();
 
 /** Null for a visitor. */
 export function useMe(): Me | null {
@@ -44,7 +44,7 @@ export async function startSession({ token, user }: Session): Promise<void> {
 }
 
 /** For what a feature keeps on the device about the member. Returns a function that stops listening. */
-export function onSignOut(wipe: () => Promise<unknown> | undefined): () => void {
+export function onSignOut(wipe: () => Promise<unknown>): () => void {
   signOutListeners.add(wipe);
   return () => void signOutListeners.delete(wipe);
 }

@@ -16,6 +16,7 @@ import { feedsFeature } from './feeds/index.ts';
 import { followsFeature } from './follows/index.ts';
 import { guildFeature } from './guild/index.ts';
 import { importsFeature } from './imports/index.ts';
+import { likesFeature } from './likes/index.ts';
 import { listFeature } from './list/index.ts';
 import { mediaFeature } from './media/index.ts';
 import { moderationFeature } from './moderation/index.ts';
@@ -47,6 +48,7 @@ export const features = [
   followsFeature,
   guildFeature,
   importsFeature,
+  likesFeature,
   listFeature,
   mediaFeature,
   moderationFeature,

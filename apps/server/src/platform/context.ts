@@ -1,7 +1,10 @@
 import type { Authenticate } from './access.ts';
 import type { Bus } from './bus/bus.ts';
+import type { Engine } from './db/engines.ts';
 import type { PrivacyRegistry } from './db/privacy.ts';
 import type { Db } from './db/schema.ts';
+import type { Previews } from './http/previews.ts';
+import type { Mailer } from './mail.ts';
 import type { Jobs } from './jobs.ts';
 import type { Limiter } from './limiter.ts';
 import type { Logger } from './log.ts';
@@ -23,6 +26,7 @@ export interface Platform {
   /** Epoch milliseconds. The only clock that features read, so that tests can move it. */
   now(): number;
   db: Db;
+  purgeDeleted: Engine['purgeDeleted'];
   bus: Bus;
   jobs: Jobs;
   limiter: Limiter;
@@ -32,6 +36,8 @@ export interface Platform {
   privacy: PrivacyRegistry;
   /** A feature registers its kinds of content here when it starts. */
   moderated: ModeratedKinds;
+  previews: Previews;
+  mail: Mailer;
 }
 
 /** State that one feature keeps for all. It adds the field by declaration merging and fills it in `provide`. */

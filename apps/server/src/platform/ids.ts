@@ -14,3 +14,8 @@ export function newSecret(): string {
 export function hashSecret(secret: string): string {
   return createHash('sha256').update(secret).digest('base64url');
 }
+
+/** When an id was made, by the system's clock. */
+export function timeOfId(id: string): number {
+  return parseInt(id.slice(0, 13).replace('-', ''), 16);
+}

@@ -8,6 +8,13 @@ function describeError(error: Error & { code?: unknown }): object {
   return { type: error.name, code: error.code, message: error.message, stack: error.stack };
 }
 
-export function createLogger(settings: Settings): Logger {
-  return pino({ level: settings.LOG_LEVEL, serializers: { err: describeError } }, process.stdout);
+/** Whatever is logged as an error also goes to `report`. */
+export function createLogger(settings: Settings, report: (error: unknown) => void): Logger {
+  const log = pino({ level: settings.LOG_LEVEL, serializers: { err: describeError } }, process.stdout);
+  const logError = log.error.bind(log);
+  log.error = (details: unknown, message?: string) => {
+    report((details as { err?: unknown }).err);
+    logError(details, message);
+  };
+  return log;
 }

@@ -1,5 +1,6 @@
 import type { ContentType } from '@anime/contract';
-import type { Db } from './db/schema.ts';
+import { sql } from 'kysely';
+import { toFlag, type Db, type Tables } from './db/schema.ts';
 
 /** What staff need to judge one piece of content. */
 export interface ModeratedItem {
@@ -18,6 +19,12 @@ export interface ModeratedKind {
   setHidden(trx: Db, id: string, hidden: boolean): Promise<void>;
   /** Runs after the commit, to tell live screens. */
   announce?(id: string, hidden: boolean): void;
+}
+
+/** `setHidden` for a table with an `id` and a `hidden` flag. */
+export function hideByFlag(table: keyof Tables): ModeratedKind['setHidden'] {
+  return async (trx, id, hidden) =>
+    void (await sql`update ${sql.table(table)} set "hidden" = ${toFlag(hidden)} where "id" = ${id}`.execute(trx));
 }
 
 export type ModeratedKinds = Map<ContentType, ModeratedKind>;

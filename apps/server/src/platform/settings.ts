@@ -37,6 +37,18 @@ const environmentSchema = z.object({
   TMDB_URL: address.default('https://api.themoviedb.org/3'),
   TMDB_KEY: z.string().optional(),
 
+  /** Comma separated, the web client first. Without any, Google sign-in is off. */
+  GOOGLE_CLIENT_IDS: z
+    .string()
+    .default('')
+    .transform((ids) => ids.split(/[\s,]+/).filter(Boolean)),
+  GOOGLE_KEYS_URL: address.default('https://www.googleapis.com/oauth2/v3/certs'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'use um endereço smtp:// ou smtps://' }).optional(),
+  MAIL_FROM: z.string().optional(),
+  SENTRY_DSN: address.optional(),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_CONTACT: z.string().optional(),
+
   ANILIST_URL: addressOrOff.default('https://graphql.anilist.co'),
 });
 

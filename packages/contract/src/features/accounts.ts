@@ -12,6 +12,8 @@ export const accountErrors = defineErrors({
 
 export const meSchema = authorSchema.extend({
   email: z.string(),
+  emailVerified: z.boolean(),
+  hasGoogle: z.boolean(),
   xp: z.number(),
   adult: z.boolean(),
   publicActivity: z.boolean(),

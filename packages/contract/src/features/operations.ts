@@ -7,7 +7,12 @@ export const operationRoutes = defineRoutes({
     path: '/config',
     summary: 'What the operator has switched on',
     access: 'visitor',
-    response: z.object({ anilist: z.boolean() }),
+    response: z.object({
+      anilist: z.boolean(),
+      googleClientId: z.string().nullable(),
+      sentryDsn: z.string().nullable(),
+      operator: z.object({ name: z.string().nullable(), contact: z.string().nullable() }),
+    }),
   },
   getHealth: {
     method: 'GET',

@@ -1,1 +1,3 @@
 export * from './ranks.ts';
+export * from './achievements.ts';
+export * from './ranking.ts';

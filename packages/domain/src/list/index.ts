@@ -5,3 +5,4 @@ export * from './entry.ts';
 export * from './ranges.ts';
 export * from './replica.ts';
 export * from './stamps.ts';
+export * from './summary.ts';

@@ -1,5 +1,5 @@
 export { checkPassword, hashPassword } from './passwords.ts';
-export { asMember, findUser, insertUser, loadAuthors, toAuthor, toMe, updateUser } from './queries.ts';
+export { asMember, findUser, insertUser, loadAuthors, toAuthor, toMe, updateUser, withAuthors } from './queries.ts';
 export { accountsFeature } from './routes.ts';
 export { createAuthenticator, endSession, openSession } from './sessions.ts';
 export type { User } from './tables.ts';

@@ -6,16 +6,23 @@ import { toFlag, type Db, type Tables } from '../../platform/db/schema.ts';
 import { newId } from '../../platform/ids.ts';
 import type { User } from './tables.ts';
 
-const AUTHOR_COLUMNS = ['id', 'username', 'avatarUrl', 'role', 'xp'] as const;
+const AUTHOR_COLUMNS = ['id', 'username', 'avatarUrl', 'role', 'xp', 'profileHidden'] as const;
 
-export function toAuthor({ id, username, avatarUrl, role, xp }: Pick<User, (typeof AUTHOR_COLUMNS)[number]>): Author {
-  return { id, username, avatarUrl, role, rank: rankFor(xp).name };
+export function toAuthor(user: Pick<User, (typeof AUTHOR_COLUMNS)[number]>): Author {
+  const { username, avatarUrl } = user.profileHidden ? { username: 'Perfil oculto', avatarUrl: null } : user;
+  return { id: user.id, username, avatarUrl, role: user.role, rank: rankFor(user.xp).name };
 }
 
 export function toMe(user: User): Me {
-  const { email, xp, mutedUntil, createdAt } = user;
-  const flags = { adult: user.adult === 1, publicActivity: user.publicActivity === 1, banned: user.bannedAt !== null };
-  return { ...toAuthor(user), ...flags, email, xp, mutedUntil, createdAt };
+  const { username, email, xp, mutedUntil, createdAt } = user;
+  const flags = {
+    emailVerified: user.emailVerifiedAt !== null,
+    hasGoogle: user.googleSubject !== null,
+    adult: user.adult === 1,
+    publicActivity: user.publicActivity === 1,
+    banned: user.bannedAt !== null,
+  };
+  return { ...toAuthor(user), ...flags, username, email, xp, mutedUntil, createdAt };
 }
 
 /** A member who has not asked for deletion. */
@@ -43,6 +50,21 @@ export async function loadAuthors(db: Db, ids: Iterable<string | null>): Promise
     .where('deletionRequestedAt', 'is', null)
     .execute();
   return new Map(rows.map((row) => [row.id, toAuthor(row)]));
+}
+
+/** Gives each row its author, and leaves out the rows of deleted members. */
+export async function withAuthors<Row extends { userId: string | null }>(
+  db: Db,
+  rows: Row[],
+): Promise<(Row & { author: Author })[]> {
+  const authors = await loadAuthors(
+    db,
+    rows.map(({ userId }) => userId),
+  );
+  return rows.flatMap((row) => {
+    const author = authors.get(row.userId ?? '');
+    return author ? [{ ...row, author }] : [];
+  });
 }
 
 /** Refuses a member who has asked for deletion, so that a late request recreates nothing. */

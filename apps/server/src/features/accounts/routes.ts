@@ -3,7 +3,8 @@ import { DAY } from '@anime/domain/time';
 import { toFlag } from '../../platform/db/schema.ts';
 import { defineFeature } from '../../platform/feature.ts';
 import { found } from '../../platform/http/errors.ts';
-import { addRoleCommand } from './commands.ts';
+import { updateStanding } from '../xp/index.ts';
+
 import { checkPassword, hashPassword } from './passwords.ts';
 import { findUser, insertUser, toMe, updateUser } from './queries.ts';
 import { endSession, openSession, sweepSessions } from './sessions.ts';
@@ -12,7 +13,7 @@ import { accountTables } from './tables.ts';
 export const accountsFeature = defineFeature({
   routes: accountRoutes,
   tables: accountTables,
-  commands: addRoleCommand,
+
   start(context) {
     const { db, bus, jobs, limiter, now } = context;
     jobs.every('sweep-sessions', DAY, () => sweepSessions(db, now()));
@@ -22,6 +23,7 @@ export const accountsFeature = defineFeature({
         const passwordHash = await hashPassword(body.password);
         return db.transaction().execute(async (trx) => {
           const user = await insertUser(trx, body, { email: body.email, passwordHash, createdAt: now() });
+          await jobs.enqueue(trx, 'mail-link', { userId: user.id, purpose: 'verify' });
           return openSession(trx, user, userAgent, now());
         });
       },
@@ -38,7 +40,11 @@ export const accountsFeature = defineFeature({
       getMe: async ({ viewer }) => toMe(found(await findUser(db, 'id', viewer.id))),
 
       async updateMe({ viewer, body }) {
-        const user = await updateUser(db, viewer.id, { publicActivity: toFlag(body.publicActivity) });
+        const user = await db.transaction().execute(async (trx) => {
+          const updated = await updateUser(trx, viewer.id, { publicActivity: toFlag(body.publicActivity) });
+          await updateStanding(trx, viewer.id, now());
+          return updated;
+        });
         bus.publish('accountChanged', { userId: user.id });
         return toMe(user);
       },

@@ -27,6 +27,8 @@ interface UsersTable {
   bannedAt: number | null;
   mutedUntil: number | null;
   excludedFromRanking: Generated<Flag>;
+  /** Staff hid the name and picture. */
+  profileHidden: Generated<Flag>;
   createdAt: number;
   deletionRequestedAt: number | null;
 }
@@ -63,6 +65,7 @@ export const accountTables = defineTables({
         .addColumn('bannedAt', 'bigint')
         .addColumn('mutedUntil', 'bigint')
         .addColumn('excludedFromRanking', 'integer', fromZero)
+        .addColumn('profileHidden', 'integer', fromZero)
         .addColumn('createdAt', 'bigint', required)
         .addColumn('deletionRequestedAt', 'bigint')
         .execute();

@@ -1,1 +1,2 @@
 export { blocksFeature } from './routes.ts';
+export { estrangedFrom } from './queries.ts';

@@ -1,1 +1,2 @@
 export { editorialFeature } from './routes.ts';
+export { publicArticles } from './queries.ts';

@@ -19,7 +19,7 @@ export async function findListed({ trx, user }: Revision, animeIds: number[]): P
 
 /** For at most one chunk of titles that are not on the list. */
 export function addImported({ trx, user }: Revision, importId: string, entries: ImportedEntry[]): Promise<void> {
-  const common = { userId: user.id, rev: user.listRev, stamps, importId };
+  const common = { userId: user.id, rev: user.listRev, stamps, importId, lastWatchedAt: null };
   return rewriteEntries(
     trx,
     entries.map(({ entry, ...title }) => [undefined, { ...title, ...toColumns(entry), ...common }]),

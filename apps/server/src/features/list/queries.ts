@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import type { Db } from '../../platform/db/schema.ts';
 import { newId } from '../../platform/ids.ts';
-import { findUser } from '../accounts/index.ts';
+import { isVisibleActivity } from '../accounts/index.ts';
 import { ITEM_COLUMNS, toListItem } from './rows.ts';
 import type { EntryRow } from './tables.ts';
 
@@ -42,9 +42,18 @@ export async function readOwnList({ db, catalog }: Context, userId: string): Pro
 }
 
 /** What others may see: nothing when the member hides their activity, and never a private or uncatalogued entry. */
-export async function readPublicList(context: Context, userId: string): Promise<ListItem[]> {
-  const owner = await findUser(context.db, 'id', userId);
-  const items = owner?.publicActivity ? await readOwnList(context, userId) : [];
+export async function readPublicList(
+  context: Context,
+  userId: string,
+  viewer: { id: string } | null,
+): Promise<ListItem[]> {
+  const owner = await context.db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where(isVisibleActivity('users.id', viewer))
+    .executeTakeFirst();
+  const items = owner ? await readOwnList(context, userId) : [];
   return items.filter((item) => !item.private && context.catalog.get(item.animeId));
 }
 

@@ -22,7 +22,7 @@ export const listFeature = defineFeature({
 
     return {
       async getList({ viewer, query: { userId = viewer.id } }) {
-        return { items: await (userId === viewer.id ? readOwnList : readPublicList)(context, userId) };
+        return { items: await (userId === viewer.id ? readOwnList : readPublicList)(context, userId, viewer) };
       },
       putEntry: ({ viewer, params, body }) => edit(viewer.id, params.animeId, { type: 'set', ...body }),
       removeEntry: ({ viewer, params }) => edit(viewer.id, params.animeId, { type: 'remove' }),

@@ -1,4 +1,5 @@
 import type { Votes } from '@anime/domain/catalog';
+import { inChunks } from '../../platform/db/chunks.ts';
 import type { Db } from '../../platform/db/schema.ts';
 import type { EntryRow } from './tables.ts';
 
@@ -30,6 +31,21 @@ export async function updateScores(trx: Db, rewrites: Rewrite[]): Promise<void> 
       })),
     )
     .execute();
+}
+
+export async function withdrawScores(trx: Db, userId: string): Promise<void> {
+  const rows = await trx
+    .selectFrom('listEntries')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('score', 'is not', null)
+    .orderBy('animeId')
+    .execute();
+  for (const chunk of inChunks(rows))
+    await updateScores(
+      trx,
+      chunk.map((row) => [row, { ...row, score: null }]),
+    );
 }
 
 export async function readVotes(db: Db, animeIds: readonly number[]): Promise<Map<number, Votes>> {

@@ -1,5 +1,14 @@
 import { ApiError, catalogErrors, listErrors } from '@anime/contract';
-import { applyEdit, findEditFault, NO_ENTRY, NO_STAMPS, type Change, type Edit, type Entry } from '@anime/domain/list';
+import {
+  applyEdit,
+  countOf,
+  findEditFault,
+  NO_ENTRY,
+  NO_STAMPS,
+  type Change,
+  type Edit,
+  type Entry,
+} from '@anime/domain/list';
 import { communityDate } from '@anime/domain/time';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
@@ -37,6 +46,7 @@ export async function reviseList<Result>(
     return [await work({ trx, user }), user.listRev] as const;
   });
   bus.publish('listChanged', { userId, rev });
+  bus.publishLocally('memberActed', { userId });
   return result;
 }
 
@@ -65,7 +75,7 @@ function awardChanges(animeId: number, before: Entry, after: Entry, at: number):
 
 /** Behind both the REST calls and the sync. Merges the edits into `rows`, and writes them with their XP. */
 export async function applyEdits(
-  { catalog }: Context,
+  { catalog, now }: Context,
   { trx, user }: Revision,
   device: number,
   edits: Edit[],
@@ -85,18 +95,30 @@ export async function applyEdits(
     let state = before
       ? { entry: toEntry(before), stamps: JSON.parse(before.stamps) }
       : { entry: NO_ENTRY, stamps: NO_STAMPS };
+    let lastWatchedAt = before?.lastWatchedAt ?? null;
     for (const { change, at, date, baseRev } of ofAnime) {
       const next = applyEdit(state, change, { ...facts, at, date, baseRev });
       awards.push(...awardChanges(animeId, state.entry, next.entry, at));
+      const growth = countOf(next.entry.watched) - countOf(state.entry.watched);
+      if (growth !== 0)
+        lastWatchedAt = growth > 0 && change.type === 'episodes' ? Math.max(lastWatchedAt ?? 0, at) : null;
       state = next;
     }
     const stamps = JSON.stringify(state.stamps);
-    const after = { ...title, ...toColumns(state.entry), userId: user.id, rev: user.listRev, stamps, importId: null };
+    const after = {
+      ...title,
+      ...toColumns(state.entry),
+      userId: user.id,
+      rev: user.listRev,
+      stamps,
+      lastWatchedAt,
+      importId: null,
+    };
     rows.set(animeId, after);
     rewrites.push([before, after]);
   }
   await rewriteEntries(trx, rewrites);
-  user.xp += await settleAwards(trx, user.id, awards);
+  user.xp += await settleAwards(trx, user.id, awards, now());
 }
 
 /** An edit made now, by somebody who sees the current list. */

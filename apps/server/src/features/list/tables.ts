@@ -2,6 +2,7 @@ import type { ListStatus } from '@anime/domain/list';
 import { owner, primary, required } from '../../platform/db/columns.ts';
 import type { Flag } from '../../platform/db/schema.ts';
 import { defineTables } from '../../platform/db/tables.ts';
+import { withdrawScores } from './scores.ts';
 
 export interface EntryRow {
   userId: string;
@@ -19,6 +20,8 @@ export interface EntryRow {
   earnedCompletion: Flag;
   updatedAt: number;
   stamps: string;
+  /** The member's last mark, for the watching feed. An import leaves it empty. */
+  lastWatchedAt: number | null;
   /** The import that added it, until the member edits it. */
   importId: string | null;
   /** What an import knew of a title that the catalog lacks. */
@@ -56,12 +59,19 @@ export const listTables = defineTables({
         .addColumn('earnedCompletion', 'integer', required)
         .addColumn('updatedAt', 'bigint', required)
         .addColumn('stamps', 'text', required)
+        .addColumn('lastWatchedAt', 'bigint')
         .addColumn('importId', key)
         .addColumn('sourceTitle', 'text')
         .addColumn('sourceTotal', 'integer')
         .addPrimaryKeyConstraint('listEntriesKey', ['userId', 'animeId'])
         .execute();
       await db.schema.createIndex('listEntriesByRev').on('listEntries').columns(['userId', 'rev']).execute();
+      await db.schema
+        .createIndex('listEntriesByWatch')
+        .on('listEntries')
+        .columns(['lastWatchedAt', 'userId', 'animeId'])
+        .where('lastWatchedAt', 'is not', null)
+        .execute();
       await db.schema
         .createTable('listDevices')
         .addColumn('userId', key, owner)
@@ -81,6 +91,7 @@ export const listTables = defineTables({
   privacy: {
     listEntries: {
       owner: 'userId',
+      withdraw: withdrawScores,
       onDeletion: 'erase',
       exported: [
         'animeId',

@@ -1,1 +1,2 @@
 export { mediaFeature } from './routes.ts';
+export { readImage, setImageUses } from './service.ts';

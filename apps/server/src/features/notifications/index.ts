@@ -1,1 +1,2 @@
 export { notificationsFeature } from './routes.ts';
+export { notify } from './service.ts';

@@ -1,1 +1,2 @@
 export { pollsFeature } from './routes.ts';
+export { publicPolls } from './queries.ts';

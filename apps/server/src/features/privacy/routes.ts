@@ -1,7 +1,14 @@
 import { privacyRoutes } from '@anime/contract';
 import { defineFeature } from '../../platform/feature.ts';
+import { eraseMember, exportMember, requestDeletion } from './service.ts';
 
 export const privacyFeature = defineFeature({
   routes: privacyRoutes,
-  start: () => ({}),
+  start(context) {
+    context.jobs.on<{ userId: string }>('erase-member', ({ userId }) => eraseMember(context, userId));
+    return {
+      exportMyData: ({ viewer }) => exportMember(context, viewer.id),
+      deleteMe: ({ viewer }) => requestDeletion(context, viewer.id),
+    };
+  },
 });

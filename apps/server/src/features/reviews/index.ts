@@ -1,1 +1,2 @@
 export { reviewsFeature } from './routes.ts';
+export { publicReviews } from './queries.ts';

@@ -1,1 +1,2 @@
 export { tierListsFeature } from './routes.ts';
+export { findPublicTierList, publicTierLists } from './queries.ts';

@@ -1,2 +1,3 @@
 export { xpFeature } from './routes.ts';
 export { once, settleAwards, type AwardChange } from './service.ts';
+export { rollStandings, updateStanding } from './standings.ts';

@@ -8,6 +8,8 @@ export interface Topics {
   resumed: object;
   /** The member's sessions, role or standing changed. Their sockets are checked again and told. */
   accountChanged: { userId: string };
+  /** A member deleted their account. */
+  memberLeft: object;
   /** The member did something that may unlock an achievement. Sent with `publishLocally`. */
   memberActed: { userId: string };
 }

@@ -27,6 +27,8 @@ export interface Engine {
   columnTypes: ColumnTypes;
   /** Makes simultaneous starts take turns until the transaction ends. */
   lockForMigration(trx: Db): Promise<unknown>;
+  /** Drops the copies of deleted rows that SQLite's log keeps. PostgreSQL's own vacuum does that. */
+  purgeDeleted(): Promise<unknown>;
 }
 
 class ImmediateSqliteDriver extends SqliteDriver {
@@ -65,7 +67,13 @@ function openSqlite(dataDir: string): Engine {
     createQueryCompiler: () => base.createQueryCompiler(),
     createIntrospector: (db) => base.createIntrospector(db),
   };
-  return { db: new Kysely<Tables>({ dialect }), columnTypes: { key: sql`text` }, lockForMigration: async () => {} };
+  const db = new Kysely<Tables>({ dialect });
+  return {
+    db,
+    columnTypes: { key: sql`text` },
+    lockForMigration: async () => {},
+    purgeDeleted: () => sql`pragma wal_checkpoint(truncate)`.execute(db),
+  };
 }
 
 /** Names the common statements, so that PostgreSQL parses and plans each once per connection. */
@@ -102,6 +110,7 @@ function openPostgres(connectionString: string): Engine {
   return {
     db: new Kysely<Tables>({ dialect }),
     columnTypes: { key: sql`text collate "C"` },
+    purgeDeleted: async () => {},
     lockForMigration: (trx) => sql`select pg_advisory_xact_lock(${sql.lit(MIGRATION_LOCK)})`.execute(trx),
   };
 }

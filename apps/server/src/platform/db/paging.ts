@@ -1,5 +1,5 @@
 import { DEFAULT_PAGE_SIZE, type Page, type PageQuery } from '@anime/contract';
-import type { ReferenceExpression, SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 
 /** A page from rows that were fetched with one more than `limit`. */
 export function toPage<Row>(rows: Row[], limit: number, cursorOf: (last: Row) => string): Page<Row> {
@@ -8,17 +8,34 @@ export function toPage<Row>(rows: Row[], limit: number, cursorOf: (last: Row) =>
   return { items, nextCursor: last && rows.length > limit ? cursorOf(last) : null };
 }
 
-/** Pages by a time-ordered id, so that a late page costs what the first does. The query must select it as `id`. */
-export async function pageById<DB, Table extends keyof DB, Row extends { id: string }>(
+async function pageByColumn<DB, Table extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, Table, Row>,
-  column: ReferenceExpression<DB, Table> & string,
+  column: string,
   { cursor, limit = DEFAULT_PAGE_SIZE }: PageQuery,
-  direction: 'asc' | 'desc' = 'desc',
+  cursorOf: (last: Row) => string,
 ): Promise<Page<Row>> {
-  const rest = cursor ? query.where(column, direction === 'desc' ? '<' : '>', cursor as never) : query;
-  const rows = await rest
-    .orderBy(column, direction)
+  // Every id sorts before "g", and the bound lets the index skip rows that have none.
+  const rows = await query
+    .where(sql.ref(column), '<', cursor ?? 'g')
+    .orderBy(sql.ref(column), 'desc')
     .limit(limit + 1)
     .execute();
-  return toPage(rows as Row[], limit, (last) => last.id);
+  return toPage(rows as Row[], limit, cursorOf);
+}
+
+/** Newest first by a time-ordered id, so that a late page costs what the first does. Select the column as `id`. */
+export function pageById<DB, Table extends keyof DB, Row extends { id: string }>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  column: string,
+  page: PageQuery,
+): Promise<Page<Row>> {
+  return pageByColumn(query, column, page, (last) => last.id);
+}
+
+/** The same, for what can be a draft long before it is published. */
+export function pageByPublication<DB, Table extends keyof DB, Row extends { publishedId: string | null }>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  page: PageQuery,
+): Promise<Page<Row>> {
+  return pageByColumn(query, 'publishedId', page, (last) => String(last.publishedId));
 }

@@ -30,7 +30,7 @@ export async function createHttpApp(
   platform: Platform,
   handlers: Record<string, AnyHandler>,
 ): Promise<FastifyInstance> {
-  const { settings, log, assets } = platform;
+  const { settings, log } = platform;
   const errorHandler = createErrorHandler(log);
   const app = Fastify({
     bodyLimit: DEFAULT_BODY_BYTES,
@@ -65,6 +65,6 @@ export async function createHttpApp(
     mountRoute(app, name, route, handler, platform);
   }
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
-  await serveWebApp(app, assets.webDir);
+  await serveWebApp(app, platform);
   return app;
 }

@@ -2,7 +2,8 @@ import { ROLES, usernameKey } from '@anime/domain/accounts';
 import type { Command } from 'commander';
 import type { WithContext } from '../../platform/feature.ts';
 import { OperatorError } from '../../platform/settings.ts';
-import { findUser, updateUser } from './queries.ts';
+import { findUser } from '../accounts/index.ts';
+import { applySanction } from './sanctions.ts';
 
 export function addRoleCommand(program: Command, withContext: WithContext): void {
   program
@@ -11,13 +12,16 @@ export function addRoleCommand(program: Command, withContext: WithContext): void
     .argument('<username>', 'nome de usuário')
     .argument('<role>', ROLES.join(', '))
     .action((username: string, typedRole: string) =>
-      withContext(async ({ db, bus }) => {
+      withContext(async (context) => {
         const role = ROLES.find((name) => name === typedRole.trim().toLowerCase());
         if (!role) throw new OperatorError(`O papel "${typedRole}" não existe. Use ${ROLES.join(', ')}.`);
-        const user = await findUser(db, 'usernameKey', usernameKey(username));
+        const user = await findUser(context.db, 'usernameKey', usernameKey(username));
         if (!user) throw new OperatorError(`Não há membro chamado "${username}".`);
-        await updateUser(db, user.id, { role });
-        bus.publish('accountChanged', { userId: user.id });
+        await applySanction(context, null, user.id, {
+          action: 'role',
+          role,
+          reason: 'Definido por quem opera o servidor.',
+        });
         console.log(`${user.username} agora é ${role}.`);
       }),
     );
