@@ -5,3 +5,5 @@ export { TITLES, UNKNOWN_ANIME } from './titles.ts';
 export { offlineEntry, offlineFile, sourcesAt } from './catalog-sources.ts';
 export { startFakeService, type FakeService } from './fake-service.ts';
 export { anilistEntry, malFile, malRow, startFakeAnilist } from './other-trackers.ts';
+export { pictureOf, reviewOf, say, tierListOf, votingListOf } from './samples.ts';
+export { markByDevice, publishEverything, reactTo } from './footprint.ts';
