@@ -23,7 +23,7 @@ const schema: RxJsonSchema<Stored> = {
   indexes: ['unsent'],
 };
 
-const COLLECTIONS = { entries: { schema }, syncState: { schema } };
+const COLLECTIONS = { entries: { schema }, syncState: { schema }, drafts: { schema } };
 
 /** Reads and writes go to the storage itself, never to RxDB's cache, which lags behind other tabs. */
 export interface DeviceTable<Value> {

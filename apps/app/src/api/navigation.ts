@@ -13,6 +13,7 @@ export interface ScreenParams {
   Profile: undefined;
   Settings: undefined;
   Anime: { animeId: number };
+  Member: { id: string };
 }
 
 export type ScreenName = keyof ScreenParams;

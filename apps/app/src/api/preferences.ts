@@ -6,11 +6,13 @@ export interface Preferences {
   theme: 'system' | 'dark' | 'light';
   /** Loads no covers. */
   savesData: boolean;
+  /** Narrows both feeds. */
+  showsFollowedOnly: boolean;
 }
 
 /** Choices that belong to the device, not the account. Change them with `usePreferences.setState`. */
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ theme: 'system', savesData: false }), {
+  persist((): Preferences => ({ theme: 'system', savesData: false, showsFollowedOnly: false }), {
     name: 'preferences',
     storage: createJSONStorage(() => keyValue),
   }),

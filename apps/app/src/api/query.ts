@@ -42,3 +42,8 @@ export function usePages<P extends Page<unknown>>(
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
   return { query, items };
 }
+
+/** Reads again every query whose key starts with one of these names. */
+export function refresh(...names: string[]): Promise<unknown> {
+  return Promise.all(names.map((name) => queryClient.invalidateQueries({ queryKey: [name] })));
+}

@@ -15,6 +15,10 @@ export function useMe(): Me | null {
   return useSession((session) => session.me);
 }
 
+export function currentMember(): Me | null {
+  return useSession.getState().me;
+}
+
 export function useIsStaff(): boolean {
   return useSession(({ me }) => !!me && isStaff(me.role));
 }
@@ -49,9 +53,12 @@ export function onSignOut(wipe: () => Promise<unknown>): () => void {
   return () => void signOutListeners.delete(wipe);
 }
 
-/** Forgets the session and wipes the member's data from this device. */
-export async function endSession(): Promise<void> {
-  const wipes = [...signOutListeners].map((wipe) => wipe());
+/** Forgets the session and wipes the member's data from this device, once `lastCall` has succeeded. */
+export async function endSession(lastCall?: () => Promise<unknown>): Promise<void> {
+  // Taken first: the server may end the session, and with it the listening, before the call returns.
+  const listeners = [...signOutListeners];
+  await lastCall?.();
+  const wipes = listeners.map((wipe) => wipe());
   useSession.setState({ token: null, me: null, hasExpired: false });
   await Promise.all(wipes);
 }

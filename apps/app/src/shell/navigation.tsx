@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMonitoring } from '../api/monitoring';
 import { navigationRef, TABS_ROUTE } from '../api/navigation';
 import { Column, Row, ToastHost, useColors, useIsDark, useIsWide } from '../ui';
 import { linking } from './linking';
@@ -35,6 +36,7 @@ function TabScreens(): ReactElement {
 export function Navigation(): ReactElement {
   const [{ background }, isWide, insets] = [useColors(), useIsWide(), useSafeAreaInsets()];
   const base = useIsDark() ? DarkTheme : DefaultTheme;
+  useMonitoring();
   const [screenName, setScreenName] = useState<string>();
   const noteScreen = (): void => setScreenName(navigationRef.getCurrentRoute()?.name);
 

@@ -5,6 +5,20 @@ import { listScreens } from '../features/list/screens';
 import { scheduleScreens } from '../features/schedule/screens';
 import { catalogEditorScreens } from '../features/catalog-editor/screens';
 import { importScreens } from '../features/imports/screens';
+import { moderationScreens } from '../features/moderation/screens';
+import { chatScreens } from '../features/chat/screens';
+import { reviewScreens } from '../features/reviews/screens';
+import { feedScreens } from '../features/feeds/screens';
+import { rankingScreens } from '../features/ranking/screens';
+import { guildScreens } from '../features/guild/screens';
+import { notificationScreens } from '../features/notifications/screens';
+import { profileScreens } from '../features/profiles/screens';
+import { tierListScreens } from '../features/tier-lists/screens';
+import { tierEditorScreens } from '../features/tier-editor/screens';
+import { pollScreens } from '../features/polls/screens';
+import { editorialScreens } from '../features/editorial/screens';
+import { credentialScreens } from '../features/credentials/screens';
+import { privacyScreens } from '../features/privacy/screens';
 import { HomeScreen } from './screens/home-screen';
 
 declare module '../api/navigation' {
@@ -36,6 +50,12 @@ const composedScreens: ScreenDefinition[] = [
     load: async () => (await import('./screens/anime-screen')).AnimeScreen,
   },
   {
+    name: 'Member',
+    path: 'membro/:id',
+    title: 'Perfil',
+    load: async () => (await import('./screens/member-screen')).MemberScreen,
+  },
+  {
     name: 'NotFound',
     path: '*',
     title: 'Página não encontrada',
@@ -52,4 +72,18 @@ export const SCREENS: ScreenDefinition[] = [
   scheduleScreens,
   catalogEditorScreens,
   importScreens,
+  moderationScreens,
+  chatScreens,
+  reviewScreens,
+  feedScreens,
+  rankingScreens,
+  guildScreens,
+  notificationScreens,
+  profileScreens,
+  tierListScreens,
+  tierEditorScreens,
+  pollScreens,
+  editorialScreens,
+  credentialScreens,
+  privacyScreens,
 ].flat();

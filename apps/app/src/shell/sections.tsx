@@ -22,12 +22,18 @@ export function Parts<Props extends object>({ of, props }: { of: Part<Props>[]; 
 
 /** They draw nothing, and run for as long as a member is signed in. */
 export const MEMBER_SERVICES: Part<{ userId: string }>[] = [
+  part(() => import('../api/store-service'), 'StoreService'),
   part(() => import('../features/list/components/list-service'), 'ListService'),
+  part(() => import('../features/drafts/components/draft-service'), 'DraftService'),
+  part(() => import('../features/guild/components/celebrations'), 'Celebrations'),
 ];
 
 export const HOME_SECTIONS: Part[] = [
   part(() => import('../features/list/components/continue-watching'), 'ContinueWatching'),
   part(() => import('../features/schedule/components/today-shelf'), 'TodayShelf'),
+  part(() => import('../features/polls/components/weekly-poll'), 'WeeklyPoll'),
+  part(() => import('../features/editorial/components/article-rows'), 'LatestArticles'),
+  part(() => import('../features/feeds/components/watching-now'), 'WatchingNow'),
   part(() => import('../features/catalog/components/top-shelf'), 'TopShelf'),
 ];
 
@@ -39,10 +45,19 @@ export const ANIME_TABS: { label: string; Content: Part<{ anime: AnimeDetail }> 
   { label: 'Elenco', Content: part(() => import('../features/catalog/components/cast'), 'Cast') },
   { label: 'Trilha', Content: part(() => import('../features/catalog/components/soundtrack'), 'Soundtrack') },
   { label: 'Ficha', Content: part(() => import('../features/catalog/components/fact-sheet'), 'FactSheet') },
+  { label: 'Resenhas', Content: part(() => import('../features/reviews/components/review-cards'), 'AnimeReviews') },
+  { label: 'Comentários', Content: part(() => import('../features/comments/components/comments'), 'AnimeComments') },
+];
+
+/** Below the figures, on one's own profile and on others'. */
+export const PROFILE_SECTIONS: Part<{ userId: string }>[] = [
+  part(() => import('../features/guild/components/achievements'), 'AchievementShelf'),
+  part(() => import('../features/reviews/components/review-cards'), 'MemberReviews'),
+  part(() => import('../features/tier-lists/components/tier-cards'), 'MemberTierLists'),
 ];
 
 /** For signed-in members. */
 export const SETTINGS_SECTIONS: Part[] = [
   part(() => import('../features/imports/components/list-transfer'), 'ListTransfer'),
-  part(() => import('../features/accounts/components/activity-switch'), 'ActivitySwitch'),
+  part(() => import('../features/privacy/components/privacy-settings'), 'PrivacySettings'),
 ];

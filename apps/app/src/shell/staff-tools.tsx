@@ -7,6 +7,9 @@ export function StaffTools(): ReactElement | null {
   return (
     <Section title="Equipe">
       <Column>
+        <ListRow label="Moderação" onPress={() => navigate('Moderation')} />
+        <ListRow label="Mesa editorial" onPress={() => navigate('Desk')} />
+        <ListRow label="Criar enquete" onPress={() => navigate('PollEditor')} />
         <ListRow label="Adicionar anime ao catálogo" onPress={() => navigate('CatalogEditor')} />
       </Column>
     </Section>

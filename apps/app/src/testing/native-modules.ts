@@ -37,3 +37,5 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('react-native-image-picker', () => ({}));
+jest.mock('@react-native-google-signin/google-signin', () => ({}));

@@ -4,7 +4,7 @@ declare module '../../api/navigation' {
   interface ScreenParams {
     SignIn: undefined;
     SignUp: undefined;
-    Terms: undefined;
+    GoogleSignUp: undefined;
   }
 }
 
@@ -22,9 +22,9 @@ export const accountScreens: ScreenDefinition[] = [
     load: async () => (await import('./screens/sign-up-screen')).SignUpScreen,
   },
   {
-    name: 'Terms',
-    path: 'termos',
-    title: 'Termos de uso',
-    load: async () => (await import('./screens/terms-screen')).TermsScreen,
+    name: 'GoogleSignUp',
+    path: 'escolher-nome',
+    title: 'Falta pouco',
+    load: async () => (await import('./screens/google-sign-up-screen')).GoogleSignUpScreen,
   },
 ];

@@ -1,3 +1,4 @@
+export { AnimePicker } from './components/anime-picker';
 export { AnimeCard, AnimeRow } from './components/anime-tiles';
 export { StaleNote } from './components/stale-note';
 export { TitleList } from './components/title-list';

@@ -1,2 +1,2 @@
-export { ListStats } from './components/list-stats';
+export { ListStats, SummaryStats } from './components/list-stats';
 export { syncNow, useEntries, useEntry, useUnsentCount, useXp, type ListedAnime } from './state';

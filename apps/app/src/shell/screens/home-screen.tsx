@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { navigate, queryClient, useMe } from '../../api';
 import { Welcome } from '../../features/accounts';
 import { useXp } from '../../features/list/state';
+import { Bell } from '../../features/notifications/components/bell';
 import { Button, Chip, Row, Screen } from '../../ui';
 import { HOME_SECTIONS, Parts } from '../sections';
 
@@ -18,8 +19,15 @@ function RankChip(): ReactElement {
 export function HomeScreen(): ReactElement {
   const me = useMe();
   const actions = (
-    <Row style={{ paddingRight: 8 }}>
-      {me ? <RankChip /> : <Button kind="soft" label="Entrar" onPress={() => navigate('SignIn')} />}
+    <Row gap={0} style={{ paddingRight: me ? 0 : 8 }}>
+      {me ? (
+        <>
+          <RankChip />
+          <Bell />
+        </>
+      ) : (
+        <Button kind="soft" label="Entrar" onPress={() => navigate('SignIn')} />
+      )}
     </Row>
   );
   return (

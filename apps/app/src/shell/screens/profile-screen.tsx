@@ -1,33 +1,42 @@
+import type { Me } from '@anime/contract';
+import { useFocusEffect } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
-import { navigate, refreshMe, useMe } from '../../api';
+import { navigate, refresh, refreshMe, useMe } from '../../api';
 import { SignInPrompt } from '../../features/accounts';
 import { RankCard } from '../../features/guild';
 import { ListStats, useXp } from '../../features/list';
-import { Avatar, Column, formatMonth, IconButton, Row, Screen, Text } from '../../ui';
+import { OwnAvatar } from '../../features/media';
+import { Charts, Identity, useProfile } from '../../features/profiles';
+import { IconButton, Screen, Touchable } from '../../ui';
+import { Parts, PROFILE_SECTIONS } from '../sections';
+
+const refreshFigures = (): void => void refresh('profiles', 'achievements');
+
+function OwnProfile({ me }: { me: Me }): ReactElement {
+  const profile = useProfile(me.id).data;
+  useFocusEffect(refreshFigures);
+  return (
+    <>
+      <Identity member={me} followers={profile?.followers} picture={<OwnAvatar me={me} />} />
+      <Touchable role="link" onPress={() => navigate('Guild')}>
+        <RankCard xp={useXp()} />
+      </Touchable>
+      <ListStats />
+      <Parts of={PROFILE_SECTIONS} props={{ userId: me.id }} />
+      {profile?.activity && <Charts activity={profile.activity} />}
+    </>
+  );
+}
 
 export function ProfileScreen(): ReactElement {
-  const [me, xp] = [useMe(), useXp()];
+  const me = useMe();
   return (
     <Screen
       actions={<IconButton icon={Settings} label="Configurações" onPress={() => navigate('Settings')} />}
-      onRefresh={refreshMe}
+      onRefresh={() => refreshMe().then(refreshFigures)}
     >
-      {me ? (
-        <>
-          <Row gap={16}>
-            <Avatar name={me.username} url={me.avatarUrl} size={68} />
-            <Column fill>
-              <Text variant="heading">{me.username}</Text>
-              <Text variant="small" tone="muted">{`Na guilda desde ${formatMonth(me.createdAt)}`}</Text>
-            </Column>
-          </Row>
-          <RankCard xp={xp} />
-          <ListStats />
-        </>
-      ) : (
-        <SignInPrompt />
-      )}
+      {me ? <OwnProfile me={me} /> : <SignInPrompt />}
     </Screen>
   );
 }

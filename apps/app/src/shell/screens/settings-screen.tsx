@@ -3,6 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { api, endSession, navigate, useMe, usePreferences } from '../../api';
+import { useUnsentDrafts } from '../../features/drafts';
 import { useUnsentCount } from '../../features/list';
 import { Button, ListRow, openConfirmation, optionsOf, RadioGroup, Screen, Section, SwitchRow } from '../../ui';
 import { Parts, SETTINGS_SECTIONS } from '../sections';
@@ -27,7 +28,7 @@ function askToSignOut(unsent: number): void {
 }
 
 export function SettingsScreen(): ReactElement {
-  const [me, { theme, savesData }, unsent] = [useMe(), usePreferences(), useUnsentCount()];
+  const [me, { theme, savesData }, unsent] = [useMe(), usePreferences(), useUnsentCount() + useUnsentDrafts()];
   return (
     <Screen width="form">
       <Section title="Aparência">
@@ -47,7 +48,7 @@ export function SettingsScreen(): ReactElement {
       {me && <Parts of={SETTINGS_SECTIONS} props={{}} />}
       <StaffTools />
       <Section title="Sobre">
-        <ListRow icon={FileText} label="Termos de uso" onPress={() => navigate('Terms')} />
+        <ListRow icon={FileText} label="Termos, regras e privacidade" onPress={() => navigate('Terms')} />
       </Section>
       {me && <Button kind="secondary" icon={LogOut} label="Sair da conta" onPress={() => askToSignOut(unsent)} />}
     </Screen>

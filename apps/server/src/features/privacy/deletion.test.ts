@@ -30,6 +30,9 @@ test('a deleted member is in no table and no file, and their neighbour is as bef
   await expect(markByDevice(ana, TITLES.onePiece)).rejects.toMatchObject({ status: 401 });
   await server.settle();
 
+  server.clock.advance(60_000);
+  await server.settle();
+
   const files = globSync(join(settings.DATA_DIR, '**')).filter((path) => statSync(path).isFile());
   const rows = await Promise.all(Object.keys(privacy).map((table) => db.selectFrom(table).selectAll().execute()));
   const everything = JSON.stringify(rows) + files.map((path) => path + readFileSync(path, 'latin1')).join();

@@ -6,6 +6,7 @@ export const privacyFeature = defineFeature({
   routes: privacyRoutes,
   start(context) {
     context.jobs.on<{ userId: string }>('erase-member', ({ userId }) => eraseMember(context, userId));
+    context.jobs.on('purge-deleted', context.purgeDeleted);
     return {
       exportMyData: ({ viewer }) => exportMember(context, viewer.id),
       deleteMe: ({ viewer }) => requestDeletion(context, viewer.id),

@@ -1,4 +1,5 @@
 // Deletion and export, driven by the policy that each table declares.
+import { MINUTE } from '@anime/domain/time';
 import { sql } from 'kysely';
 import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../../platform/context.ts';
@@ -64,5 +65,6 @@ export async function eraseMember(context: Context, userId: string): Promise<voi
       await sql`delete from ${table} where ${sql.ref(column)} = ${userId}`.execute(db);
     await setImmediate();
   }
-  await context.purgeDeleted();
+  // Later, because the row of this very job still names the member.
+  await context.jobs.enqueue(db, 'purge-deleted', {}, context.now() + MINUTE);
 }

@@ -1,8 +1,9 @@
 import { signInSchema } from '@anime/contract';
 import type { ReactElement } from 'react';
-import { api, goBack, replaceScreen, startSession } from '../../../api';
+import { api, goBack, navigate, replaceScreen, startSession } from '../../../api';
 import { Button, FormField, Screen, SubmitButton, useApiForm } from '../../../ui';
 import { EMAIL_FIELD, PASSWORD_FIELD } from '../components/fields';
+import { GoogleSignIn } from '../components/google-sign-in';
 
 export function SignInScreen(): ReactElement {
   const form = useApiForm(signInSchema, { email: '', password: '' }, async (body) => {
@@ -14,6 +15,8 @@ export function SignInScreen(): ReactElement {
       <FormField form={form} name="email" {...EMAIL_FIELD} />
       <FormField form={form} name="password" {...PASSWORD_FIELD} />
       <SubmitButton form={form} label="Entrar" />
+      <GoogleSignIn />
+      <Button kind="link" label="Esqueci minha senha" onPress={() => navigate('ForgotPassword')} />
       <Button kind="link" label="Ainda não tenho conta" onPress={() => replaceScreen('SignUp')} />
     </Screen>
   );

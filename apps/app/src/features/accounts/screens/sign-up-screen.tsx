@@ -4,6 +4,7 @@ import type { Control } from 'react-hook-form';
 import { api, goBack, navigate, replaceScreen, startSession } from '../../../api';
 import { Button, FormField, Screen, showToast, SubmitButton, useApiForm } from '../../../ui';
 import { EMAIL_FIELD, NEW_PASSWORD_FIELD, USERNAME_FIELD } from '../components/fields';
+import { GoogleSignIn } from '../components/google-sign-in';
 import { NewMemberQuestions } from '../components/new-member-questions';
 
 export function SignUpScreen(): ReactElement {
@@ -19,6 +20,7 @@ export function SignUpScreen(): ReactElement {
       <FormField form={form} name="password" {...NEW_PASSWORD_FIELD} />
       <NewMemberQuestions control={form.control as unknown as Control<NewMember>} />
       <SubmitButton form={form} label="Criar conta" />
+      <GoogleSignIn />
       <Button kind="link" label="Já tenho conta" onPress={() => replaceScreen('SignIn')} />
     </Screen>
   );

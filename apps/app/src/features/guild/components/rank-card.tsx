@@ -1,8 +1,8 @@
 import { nextRankFor, rankFor } from '@anime/domain/guild';
 import { formatNumber } from '@anime/domain/text';
-import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
-import { Card, Column, gradient, Icon, ProgressBar, Row, Text, useColors } from '../../../ui';
+import { Card, Column, gradient, ProgressBar, Row, Text, useColors } from '../../../ui';
+import { Emblem } from './emblem';
 
 export function RankCard({ xp }: { xp: number }): ReactElement {
   const [rank, next, colors] = [rankFor(xp), nextRankFor(xp), useColors()];
@@ -11,7 +11,7 @@ export function RankCard({ xp }: { xp: number }): ReactElement {
   return (
     <Card gap={12} style={gradient([colors.accentSoft, colors.card], 100)}>
       <Row gap={12}>
-        <Icon of={Shield} size={36} tone="accent" />
+        <Emblem rank={rank.name} />
         <Column fill>
           <Text variant="heading">{rank.name}</Text>
           <Text variant="small" tone="muted">

@@ -1,4 +1,4 @@
-import { progressOf } from '@anime/domain/list';
+import { progressOf, summariseList, type ListSummary } from '@anime/domain/list';
 import { formatNumber } from '@anime/domain/text';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -6,21 +6,33 @@ import { Stats } from '../../../ui';
 import { useEntries, useXp } from '../state';
 
 const MINUTES_PER_DAY = 24 * 60;
-const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
-export function ListStats(): ReactElement {
-  const xp = useXp();
-  const entries = useEntries(useIsFocused() && xp + 1);
-  const scores = entries.flatMap(({ entry }) => entry.score ?? []);
-  const minutes = sum(entries.map(({ entry, anime }) => progressOf(entry, anime.episodes) * (anime.duration ?? 0)));
+export function SummaryStats({
+  summary: { completed, episodes, minutes, meanScore },
+}: {
+  summary: ListSummary;
+}): ReactElement {
   const stats = [
-    { label: 'Completos', value: formatNumber(entries.filter(({ entry }) => entry.status === 'completed').length) },
-    {
-      label: 'Episódios',
-      value: formatNumber(sum(entries.map(({ entry, anime }) => progressOf(entry, anime.episodes)))),
-    },
+    { label: 'Completos', value: formatNumber(completed) },
+    { label: 'Episódios', value: formatNumber(episodes) },
     { label: 'Dias', value: formatNumber(minutes / MINUTES_PER_DAY, 1) },
-    { label: 'Nota média', value: scores.length > 0 ? formatNumber(sum(scores) / scores.length, 1) : '–' },
+    { label: 'Nota média', value: meanScore ? formatNumber(meanScore, 1) : '–' },
   ];
   return <Stats stats={stats} />;
+}
+
+/** From the device's own list, so that it holds offline. */
+export function ListStats(): ReactElement {
+  const entries = useEntries(`${useIsFocused()} ${useXp()}`);
+  return (
+    <SummaryStats
+      summary={summariseList(
+        entries.map(({ entry, anime }) => ({
+          ...entry,
+          duration: anime.duration,
+          episodesWatched: progressOf(entry, anime.episodes),
+        })),
+      )}
+    />
+  );
 }

@@ -1,0 +1,2 @@
+export { OwnAvatar } from './components/own-avatar';
+export { chooseImage, uploadImage } from './upload';

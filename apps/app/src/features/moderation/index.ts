@@ -1,0 +1,1 @@
+export { contentActions, sanctionActions } from './actions';

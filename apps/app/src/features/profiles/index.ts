@@ -1,0 +1,3 @@
+export { Charts } from './components/charts';
+export { Identity } from './components/identity';
+export { useProfile } from './queries';
