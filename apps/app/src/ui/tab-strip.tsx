@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { useRef, type ComponentRef, type ReactElement } from 'react';
+import { ScrollView, type LayoutChangeEvent } from 'react-native';
 import type { RadioGroupProps } from './choices';
 import { Text } from './text';
 import { GUTTER, makeStyles, TOUCH_SIZE } from './theme';
 import { Touchable } from './touchable';
+
+const REVEAL_MARGIN = 200;
 
 const useStyles = makeStyles((colors) => ({
   strip: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.raised },
@@ -29,8 +31,13 @@ export function TabStrip<Value>({
   bleeds,
 }: RadioGroupProps<Value> & { bleeds?: boolean }): ReactElement {
   const styles = useStyles();
+  const strip = useRef<ComponentRef<typeof ScrollView>>(null);
+  // A screen opened by its address can start on a tab that is out of sight.
+  const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    strip.current?.scrollTo({ x: Math.max(0, layout.x - REVEAL_MARGIN), animated: false });
   return (
     <ScrollView
+      ref={strip}
       horizontal
       role="tablist"
       aria-label={label}
@@ -43,6 +50,7 @@ export function TabStrip<Value>({
         return (
           <Touchable
             key={String(option.value)}
+            onLayout={(event) => isChosen && reveal(event)}
             role="tab"
             aria-selected={isChosen}
             onPress={() => onChange(option.value)}

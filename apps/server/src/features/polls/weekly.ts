@@ -8,7 +8,7 @@ import { insertPoll } from './service.ts';
 import type { PollRow } from './tables.ts';
 
 const MIN_SHOWS = 4;
-const MAX_SHOWS = 10;
+const MAX_SHOWS = 8;
 
 function ask(title: string, shows: Anime[]): PollQuestion {
   return {
@@ -27,7 +27,9 @@ function generateQuestion({ catalog }: Context, instant: number): PollQuestion {
   );
   if (airing.length >= MIN_SHOWS) return ask('Qual foi o melhor episódio da semana?', airing);
   for (let known = seasonAt(instant); known.year > 1960; known = shiftSeason(known, -1)) {
-    const shows = catalog.search({ ...known, format: 'tv' }, MAX_SHOWS).filter(({ status }) => status !== 'upcoming');
+    const shows = catalog
+      .search({ ...known, format: 'tv' }, MAX_SHOWS)
+      .filter(({ status }) => status === 'finished' || status === 'airing');
     if (shows.length >= MIN_SHOWS)
       return ask(`${describeSeason(known.season, known.year)}: qual é o seu anime favorito?`, shows);
   }
