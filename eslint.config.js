@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
-const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'checks/**'];
+const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'checks/**', 'bench/**'];
 const runsOnHermes = ['apps/app/src/**', 'packages/domain/src/**', 'packages/contract/src/**'];
 const missingOnHermes = 'Hermes lacks this, although Chromium and Jest have it.';
 

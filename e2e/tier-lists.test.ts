@@ -1,5 +1,5 @@
 import { pictureOf, tierListOf } from '@anime/server/testing';
-import { button, expect, field, link, tab, test, text } from './testing/fixtures.ts';
+import { button, expect, field, link, tab, test } from './testing/fixtures.ts';
 
 const zone = (page, name) => page.getByRole('group', { name, exact: true });
 const labelsIn = (page, name) =>

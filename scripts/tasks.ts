@@ -49,6 +49,11 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
     await run('node', ['scripts/check-native.ts']);
   },
 
+  async bench(args) {
+    await buildAll();
+    await run('node', ['bench/main.ts', ...args]);
+  },
+
   async 'check:data'([folder]) {
     if (!folder) throw new Error('Usage: npm run check:data -- FOLDER');
     await buildStale('catalog');

@@ -18,7 +18,8 @@ declare const google: {
 
 export function GoogleButton({ clientId, onToken, onError }: GoogleButtonProps): ReactElement {
   const holder = useRef<HTMLDivElement>(null);
-  const [receive, fail] = [useEffectEvent(onToken), useEffectEvent(onError)];
+  const receive = useEffectEvent(onToken);
+  const fail = useEffectEvent(onError);
   useEffect(() => {
     const script = Object.assign(document.createElement('script'), { src: 'https://accounts.google.com/gsi/client' });
     script.onerror = (error) => fail(error);
