@@ -15,7 +15,9 @@ test('check 1: a planned anime with episode 1 marked is in Assistindo at 1/N, fo
   const page = await open('/minha-lista', ana);
   await button(page, 'Explorar catálogo').click();
   await field(page, 'Buscar anime').fill('one punch man');
-  await link(page, /One Punch Man.*2015/).click();
+  await link(page, /One Punch Man.*2015/)
+    .first()
+    .click();
   await button(page, 'Adicionar à lista').click();
   await page.getByRole('radio', { name: 'Planejo assistir' }).click();
   await plusOne(page).click();

@@ -44,6 +44,7 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
   async 'test:full'(args) {
     if (!args.includes('--only-added')) await runTask('test', []);
     await buildAll();
+    await run('jest', ['--forceExit', '--config', 'apps/app/jest.android.config.js']);
     await run('vitest', ['run', '--project', 'postgres']);
     await run('playwright', ['test'], { cwd: 'e2e' });
     await run('node', ['scripts/check-native.ts']);

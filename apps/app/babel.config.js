@@ -5,6 +5,9 @@ module.exports = (api) => ({
     '@babel/plugin-transform-export-namespace-from',
     api.env('test')
       ? '@babel/plugin-transform-dynamic-import'
-      : ['transform-inline-environment-variables', { include: ['BACKEND_URL'] }],
+      : [
+          'transform-inline-environment-variables',
+          { include: ['BACKEND_URL', 'GOOGLE_IOS_CLIENT_ID', 'ADMOB_UNIT_ANDROID', 'ADMOB_UNIT_IOS'] },
+        ],
   ],
 });

@@ -8,12 +8,25 @@ export interface Preferences {
   savesData: boolean;
   /** Narrows both feeds. */
   showsFollowedOnly: boolean;
+  remindsOfEpisodes: boolean;
+  remindsOfPolls: boolean;
+  wasOfferedReminders: boolean;
 }
 
 /** Choices that belong to the device, not the account. Change them with `usePreferences.setState`. */
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ theme: 'system', savesData: false, showsFollowedOnly: false }), {
-    name: 'preferences',
-    storage: createJSONStorage(() => keyValue),
-  }),
+  persist(
+    (): Preferences => ({
+      theme: 'system',
+      savesData: false,
+      showsFollowedOnly: false,
+      remindsOfEpisodes: false,
+      remindsOfPolls: false,
+      wasOfferedReminders: false,
+    }),
+    {
+      name: 'preferences',
+      storage: createJSONStorage(() => keyValue),
+    },
+  ),
 );

@@ -1,31 +1,21 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { device } from '../testing/device';
 import { startBackend } from '../testing/server';
+import { PATIENCE, press, sees, signUp, type } from '../testing/user';
 
-const PATIENCE = { timeout: 60_000 };
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }, PATIENCE));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
-const sees = (text) => screen.findAllByText(text, {}, PATIENCE);
 const storedEntries = () =>
   Object.entries(device.files).flatMap(([name, file]) => (name.endsWith('.entries') ? [...file.values()] : []));
 
-let stopBackend;
-beforeAll(async () => (stopBackend = await startBackend()), 60_000);
-afterAll(() => stopBackend());
+let backend;
+beforeAll(async () => (backend = await startBackend()), 60_000);
+afterAll(() => backend.stop());
 
 test('on a phone: sign up, mark offline into MMKV, sync, and sign out', async () => {
   const { App } = require('./app');
   const { api, queryClient } = require('../api');
   await render(<App />);
 
-  await press('button', 'Criar conta');
-  await type('Nome de usuário', 'ana');
-  await type('E-mail', 'ana@exemplo.test');
-  await type('Senha', 'uma senha longa');
-  await press('radio', 'Tenho 18 anos ou mais');
-  await press('checkbox', /aceito os termos/);
-  await press('button', 'Criar conta');
-  await sees('Nada em andamento');
+  await signUp();
   const token = device.keychain.get('session').password;
   expect(JSON.stringify([...device.files.preferences])).not.toContain(token);
 

@@ -19,6 +19,8 @@ import { pollScreens } from '../features/polls/screens';
 import { editorialScreens } from '../features/editorial/screens';
 import { credentialScreens } from '../features/credentials/screens';
 import { privacyScreens } from '../features/privacy/screens';
+import { reminderScreens } from '../features/reminders/screens';
+import { adScreens } from '../features/ads/screens';
 import { HomeScreen } from './screens/home-screen';
 
 declare module '../api/navigation' {
@@ -86,4 +88,6 @@ export const SCREENS: ScreenDefinition[] = [
   editorialScreens,
   credentialScreens,
   privacyScreens,
+  reminderScreens,
+  adScreens,
 ].flat();

@@ -26,6 +26,7 @@ export const MEMBER_SERVICES: Part<{ userId: string }>[] = [
   part(() => import('../features/list/components/list-service'), 'ListService'),
   part(() => import('../features/drafts/components/draft-service'), 'DraftService'),
   part(() => import('../features/guild/components/celebrations'), 'Celebrations'),
+  part(() => import('../features/reminders/components/reminder-service'), 'ReminderService'),
 ];
 
 export const HOME_SECTIONS: Part[] = [
@@ -35,6 +36,7 @@ export const HOME_SECTIONS: Part[] = [
   part(() => import('../features/editorial/components/article-rows'), 'LatestArticles'),
   part(() => import('../features/feeds/components/watching-now'), 'WatchingNow'),
   part(() => import('../features/catalog/components/top-shelf'), 'TopShelf'),
+  part(() => import('../features/reminders/components/reminder-offer'), 'ReminderOffer'),
 ];
 
 export const ANIME_ACTIONS: Part<{ anime: AnimeDetail }>[] = [
@@ -60,4 +62,5 @@ export const PROFILE_SECTIONS: Part<{ userId: string }>[] = [
 export const SETTINGS_SECTIONS: Part[] = [
   part(() => import('../features/imports/components/list-transfer'), 'ListTransfer'),
   part(() => import('../features/privacy/components/privacy-settings'), 'PrivacySettings'),
+  part(() => import('../features/reminders/components/reminder-settings'), 'ReminderSettings'),
 ];

@@ -11,6 +11,7 @@ export function StaffTools(): ReactElement | null {
         <ListRow label="Mesa editorial" onPress={() => navigate('Desk')} />
         <ListRow label="Criar enquete" onPress={() => navigate('PollEditor')} />
         <ListRow label="Adicionar anime ao catálogo" onPress={() => navigate('CatalogEditor')} />
+        <ListRow label="Patrocinadores" onPress={() => navigate('Sponsors')} />
       </Column>
     </Section>
   );

@@ -39,3 +39,33 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('@react-native-google-signin/google-signin', () => ({}));
+
+jest.mock('react-native-notify-kit', () => ({
+  __esModule: true,
+  AlarmType: { SET_AND_ALLOW_WHILE_IDLE: 1 },
+  AuthorizationStatus: { AUTHORIZED: 1 },
+  EventType: { PRESS: 1 },
+  TriggerType: { TIMESTAMP: 0 },
+  default: {
+    requestPermission: async () => ({ authorizationStatus: 1 }),
+    createChannel: async ({ id }) => id,
+    cancelTriggerNotifications: async () => mockDevice.reminders.clear(),
+    createTriggerNotification: async (notification) => mockDevice.reminders.set(notification.id, notification),
+    getInitialNotification: async () => null,
+    onBackgroundEvent() {},
+    onForegroundEvent(listener) {
+      mockDevice.tapReminder = (notification) => listener({ type: 1, detail: { notification } });
+      return () => {};
+    },
+  },
+}));
+
+jest.mock('react-native-google-mobile-ads', () => ({
+  __esModule: true,
+  default: () => ({ setRequestConfiguration: async () => {}, initialize: async () => [] }),
+  AdsConsent: { gatherConsent: async () => ({ canRequestAds: true }) },
+  BannerAd: ({ requestOptions }) => void mockDevice.adRequests.push(requestOptions),
+  BannerAdSize: { BANNER: 'BANNER' },
+  MaxAdContentRating: { T: 'T' },
+  TestIds: { BANNER: 'test-banner' },
+}));

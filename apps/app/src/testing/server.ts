@@ -1,14 +1,22 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+const CLI = join(__dirname, '../../../../dist/server/cli.js');
+
+interface Backend {
+  /** Runs a command of the server's on the same data. */
+  command(...args: string[]): string;
+  stop(): Promise<void>;
+}
+
 /** The built server in its own process. Call it before the app is required, which reads BACKEND_URL once. */
-export async function startBackend(): Promise<() => Promise<void>> {
+export async function startBackend(): Promise<Backend> {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'anime-app-'));
   const env = { PATH: process.env.PATH, PORT: '0', DATA_DIR, CATALOG_SYNC: 'off', ANILIST_URL: 'off' };
-  const server = spawn(process.execPath, [join(__dirname, '../../../../dist/server/cli.js'), 'start'], {
+  const server = spawn(process.execPath, [CLI, 'start'], {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -16,9 +24,12 @@ export async function startBackend(): Promise<() => Promise<void>> {
     server.stdout.on('data', (line) => /listening on/.test(line) && resolve(/http[^"]+/.exec(line)![0]));
     server.on('exit', () => reject(new Error('The server did not start.')));
   });
-  return async () => {
-    server.kill();
-    await once(server, 'exit');
-    rmSync(DATA_DIR, { recursive: true });
+  return {
+    command: (...args) => execFileSync(process.execPath, [CLI, ...args], { env, encoding: 'utf8' }),
+    async stop() {
+      server.kill();
+      await once(server, 'exit');
+      rmSync(DATA_DIR, { recursive: true });
+    },
   };
 }

@@ -46,6 +46,17 @@ const environmentSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'use um endereço smtp:// ou smtps://' }).optional(),
   MAIL_FROM: z.string().optional(),
   SENTRY_DSN: address.optional(),
+  /** Comma separated fingerprints of the keys that sign the Android app. */
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((all) =>
+      all
+        .toUpperCase()
+        .split(/[\s,]+/)
+        .filter(Boolean),
+    )
+    .optional(),
+  APPLE_TEAM_ID: z.string().optional(),
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_CONTACT: z.string().optional(),
 

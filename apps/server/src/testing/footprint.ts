@@ -45,6 +45,7 @@ export async function reactTo(member: TestMember, theirs: Record<string, string>
   await api.confirmImport({
     params: await api.importFromFile({ body: Buffer.from(malFile([malRow(1), malRow(19, 'Dropped')])) }),
   });
+  await api.createCalendar();
   await api.follow({ params: { id: theirs.profile } });
   await api.likeReview({ params: { id: theirs.review } });
   await api.likeTierList({ params: { id: theirs.tierlist } });

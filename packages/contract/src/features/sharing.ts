@@ -20,6 +20,18 @@ export const sharingRoutes = defineRoutes({
     produces: 'application/xml; charset=utf-8',
     limit,
   },
+  getAssetLinks: {
+    ...open,
+    path: '/.well-known/assetlinks.json',
+    summary: "Android's App Links, when ANDROID_CERT_SHA256 is set",
+    produces: 'application/json',
+  },
+  getSiteAssociation: {
+    ...open,
+    path: '/.well-known/apple-app-site-association',
+    summary: "iOS's Universal Links, when APPLE_TEAM_ID is set",
+    produces: 'application/json',
+  },
   getRobots: {
     ...open,
     path: '/robots.txt',

@@ -1,2 +1,11 @@
 export { ListStats, SummaryStats } from './components/list-stats';
-export { syncNow, useEntries, useEntry, useUnsentCount, useXp, type ListedAnime } from './state';
+export {
+  onListChange,
+  readOpenList,
+  syncNow,
+  useEntries,
+  useEntry,
+  useUnsentCount,
+  useXp,
+  type ListedAnime,
+} from './state';

@@ -94,3 +94,12 @@ export function useIsListLoading(): boolean {
     ({ list, isBroken, hasSynced, trouble }) => !isBroken && (!list || (!hasSynced && isOnline && !trouble)),
   );
 }
+
+/** The list with its live values, or null while it is not open. */
+export function readOpenList(): ListedAnime[] | null {
+  return useList.getState().list && listedNow();
+}
+
+export function onListChange(listener: () => void): () => void {
+  return useList.subscribe(listener);
+}

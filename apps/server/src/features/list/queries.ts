@@ -1,11 +1,12 @@
 import type { ListItem } from '@anime/contract';
 import { keysOf } from '@anime/domain/catalog';
+import type { Show } from '@anime/domain/reminders';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import type { Db } from '../../platform/db/schema.ts';
 import { newId } from '../../platform/ids.ts';
 import { isVisibleActivity } from '../accounts/index.ts';
-import { ITEM_COLUMNS, toListItem } from './rows.ts';
+import { animeOf, toEntry, ITEM_COLUMNS, toListItem } from './rows.ts';
 import type { EntryRow } from './tables.ts';
 
 export async function findEntries(db: Db, userId: string, animeIds: number[]): Promise<Map<number, EntryRow>> {
@@ -63,4 +64,17 @@ export async function renewListEpoch(db: Db): Promise<void> {
     .updateTable('users')
     .set((user) => ({ listEpoch: newId(), listEpochRev: user.ref('listRev') }))
     .execute();
+}
+
+/** The entries that can have an episode to wait for, without the private ones. */
+export async function readOpenShows({ db, catalog }: Context, userId: string): Promise<Show[]> {
+  const rows = await db
+    .selectFrom('listEntries')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('status', 'in', ['watching', 'planned'])
+    .where('removed', '=', 0)
+    .where('private', '=', 0)
+    .execute();
+  return rows.map((row) => ({ animeId: row.animeId, anime: animeOf(row, catalog), entry: toEntry(row) }));
 }

@@ -7,6 +7,7 @@ import { hashSecret } from '../../platform/ids.ts';
 import { findPublicTierList } from '../tier-lists/index.ts';
 import { listPublicPaths, registerPreviews } from './pages.ts';
 import { drawTierList } from './tier-image.ts';
+import { assetLinks, siteAssociation } from './app-links.ts';
 
 export const sharingFeature = defineFeature({
   routes: sharingRoutes,
@@ -36,6 +37,8 @@ export const sharingFeature = defineFeature({
         );
         return `<?xml version="1.0" encoding="UTF-8"?>\n<urlset xmlns="http://www.sitemaps.org/schemas/sitemap/0.9">\n${entries.join('\n')}\n</urlset>\n`;
       },
+      getAssetLinks: () => found(assetLinks(settings)),
+      getSiteAssociation: () => found(siteAssociation(settings)),
       getRobots: () => `User-agent: *\nDisallow: /membro/\nSitemap: ${settings.PUBLIC_URL}/sitemap.xml\n`,
     };
   },

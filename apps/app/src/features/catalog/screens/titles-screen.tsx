@@ -2,6 +2,7 @@ import { GENRES } from '@anime/domain/catalog';
 import type { ReactElement } from 'react';
 import { useParams } from '../../../api';
 import { Screen } from '../../../ui';
+import { AdSlot } from '../../ads';
 import { TitleList } from '../components/title-list';
 import { useSearch } from '../queries';
 
@@ -10,6 +11,7 @@ export function TitlesScreen(): ReactElement {
   return (
     <Screen title={studio ?? voice ?? (genre && GENRES[genre])} width="wide" scroll={false}>
       <TitleList pages={useSearch({ studio, voice, genre })} />
+      <AdSlot />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { GUTTER, Text } from '../../../ui';
+import { AdSlot } from '../../ads';
 import { TitleList } from '../components/title-list';
 import { useTop } from '../queries';
 
@@ -10,6 +11,7 @@ export function TopScreen(): ReactElement {
         Nota do catálogo combinada com a dos membros, recalculada todo dia.
       </Text>
       <TitleList pages={useTop()} showsPlaces />
+      <AdSlot />
     </>
   );
 }

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { GUTTER, IconButton, Row, Screen, Text } from '../../../ui';
+import { AdSlot } from '../../ads';
 import { TitleList, useSearch } from '../../catalog';
 
 export function SeasonsScreen(): ReactElement {
@@ -23,6 +24,7 @@ export function SeasonsScreen(): ReactElement {
         />
       </Row>
       <TitleList pages={useSearch(shown)} emptyActions={[{ label: 'Ver a anterior', onPress: goEarlier }]} />
+      <AdSlot />
     </Screen>
   );
 }

@@ -2,7 +2,8 @@
 
     <!-- Base application theme. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
+        <!-- The splash: Android draws the launcher icon over this colour. -->
+        <item name="android:windowBackground">@color/ground</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
     </style>
 

@@ -1,0 +1,17 @@
+import type { ScreenDefinition } from '../../api';
+
+declare module '../../api/navigation' {
+  interface ScreenParams {
+    Calendar: undefined;
+  }
+}
+
+export const reminderScreens: ScreenDefinition[] = [
+  {
+    name: 'Calendar',
+    path: 'meu-calendario',
+    title: 'Calendário',
+    access: 'member',
+    load: async () => (await import('./screens/calendar-screen')).CalendarScreen,
+  },
+];
