@@ -15,7 +15,9 @@ function provideNode() {
     spawnSync('micromamba', create, { stdio: ['ignore', 2, 2] });
   }
   if (existsSync(node)) return node;
-  console.error(`Node ${process.versions.node} is too old. Install Node 24, or put micromamba on PATH to fetch it.`);
+  console.error(
+    `O Node ${process.versions.node} é antigo demais. Instale o Node 24, ou ponha o micromamba no PATH para baixá-lo.`,
+  );
   process.exit(1);
 }
 

@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import { createAuthenticator } from './features/accounts/index.ts';
 import { features, migrations, privacy } from './features/index.ts';
 import { openBus } from './platform/bus/bus.ts';
@@ -12,7 +11,7 @@ import { createMailer } from './platform/mail.ts';
 import { openMonitor } from './platform/monitor.ts';
 import { createSockets } from './platform/realtime/sockets.ts';
 import type { Settings } from './platform/settings.ts';
-import { createDiskStorage } from './platform/storage/disk.ts';
+import { openStorage } from './platform/storage/open-storage.ts';
 
 export interface ContextOptions {
   settings: Settings;
@@ -49,7 +48,7 @@ export async function openContext(options: ContextOptions): Promise<OpenContext>
     privacy,
     purgeDeleted: engine.purgeDeleted,
     limiter: settings.RATE_LIMITS ? createLimiter(db, jobs, now) : noLimits,
-    storage: createDiskStorage(join(settings.DATA_DIR, 'media')),
+    storage: openStorage(settings),
     sockets: createSockets(authenticate, bus, log),
     moderated: new Map(),
     previews: new Map(),

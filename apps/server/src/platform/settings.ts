@@ -8,9 +8,11 @@ const addressOrOff = z.union(
   'use um endereço http(s) ou "off"',
 );
 const PORT_ERROR = 'use um número de 0 a 65535';
+const port = z.coerce.number(PORT_ERROR).int(PORT_ERROR).min(0, PORT_ERROR).max(65535, PORT_ERROR);
 
 const environmentSchema = z.object({
-  PORT: z.coerce.number(PORT_ERROR).int(PORT_ERROR).min(0, PORT_ERROR).max(65535, PORT_ERROR).default(3000),
+  PORT: port.default(3000),
+  METRICS_PORT: port.optional(),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: address.transform((url) => new URL(url).origin).optional(),
   DATA_DIR: z
@@ -18,6 +20,11 @@ const environmentSchema = z.object({
     .transform((path) => resolve(path))
     .prefault('.data'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'use um endereço postgres://' }).optional(),
+  /** The address of a bucket. Without it, media are files in DATA_DIR. */
+  S3_URL: address.optional(),
+  S3_ACCESS_KEY: z.string().optional(),
+  S3_SECRET_KEY: z.string().optional(),
+  S3_REGION: z.string().default('us-east-1'),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'use debug, info, warn, error ou silent')
     .default('info'),

@@ -7,3 +7,4 @@ export { startFakeService, type FakeService } from './fake-service.ts';
 export { anilistEntry, malFile, malRow, startFakeAnilist } from './other-trackers.ts';
 export { pictureOf, reviewOf, say, tierListOf, votingListOf } from './samples.ts';
 export { markByDevice, publishEverything, reactTo } from './footprint.ts';
+export { runCommand, startProcess } from './process.ts';

@@ -48,6 +48,8 @@ async function syncSource(
     changed += different.length;
     await setImmediate();
   }
+  // Merging is when memory peaks.
+  fresh.clear();
   context.bus.publish('catalogChanged', {});
   await context.catalog.refresh();
   return { source, titles, changed };

@@ -1,1 +1,2 @@
 export { privacyFeature } from './routes.ts';
+export { deleteAgain } from './service.ts';

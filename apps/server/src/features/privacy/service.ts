@@ -5,6 +5,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../../platform/context.ts';
 import type { PersonalPolicy } from '../../platform/db/privacy.ts';
 import type { Db, Tables } from '../../platform/db/schema.ts';
+import { hashSecret } from '../../platform/ids.ts';
 import { updateUser } from '../accounts/index.ts';
 
 type Policy = Omit<PersonalPolicy<keyof Tables>, 'owner' | 'exported' | 'mentions' | 'file'> & {
@@ -46,6 +47,11 @@ export async function requestDeletion(context: Context, userId: string): Promise
   await db.transaction().execute(async (trx) => {
     await updateUser(trx, userId, { deletionRequestedAt: now() });
     for (const [, { withdraw }] of personalTables(context)) await withdraw?.(trx, userId);
+    await trx
+      .insertInto('deletions')
+      .values({ idHash: hashSecret(userId) })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
     await jobs.enqueue(trx, 'erase-member', { userId });
   });
   bus.publish('accountChanged', { userId });
@@ -67,4 +73,13 @@ export async function eraseMember(context: Context, userId: string): Promise<voi
   }
   // Later, because the row of this very job still names the member.
   await context.jobs.enqueue(db, 'purge-deleted', {}, context.now() + MINUTE);
+}
+
+/** After a restore: deletes the accounts that their owners had deleted since the backup. */
+export async function deleteAgain(context: Context): Promise<void> {
+  const { db } = context;
+  const deleted = new Set((await db.selectFrom('deletions').selectAll().execute()).map(({ idHash }) => idHash));
+  for (const { id } of await db.selectFrom('users').select('id').where('deletionRequestedAt', 'is', null).execute()) {
+    if (deleted.has(hashSecret(id))) await requestDeletion(context, id);
+  }
 }

@@ -11,6 +11,7 @@ import {
   type DatabaseConnection,
   type Dialect,
   type PostgresPoolClient,
+  type TransactionSettings,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { mkdirSync } from 'node:fs';
@@ -18,6 +19,7 @@ import { join } from 'node:path';
 import pg from 'pg';
 import type { Settings } from '../settings.ts';
 import type { ColumnTypes, Db, Tables } from './schema.ts';
+import { ROWS_PER_STATEMENT } from './chunks.ts';
 
 const CACHED_STATEMENTS = 500;
 const MIGRATION_LOCK = 7_340_001;
@@ -29,12 +31,36 @@ export interface Engine {
   lockForMigration(trx: Db): Promise<unknown>;
   /** Drops the copies of deleted rows that SQLite's log keeps. PostgreSQL's own vacuum does that. */
   purgeDeleted(): Promise<unknown>;
+  /** A whole table, a batch at a time. */
+  readRows(trx: Db, table: keyof Tables): AsyncIterable<Row[]>;
+}
+
+type Row = Record<string, unknown>;
+
+async function* readSqliteRows(trx: Db, table: keyof Tables): AsyncGenerator<Row[]> {
+  const batch: Row[] = [];
+  for await (const row of trx.selectFrom(table).selectAll().stream()) {
+    if (batch.push(row) === ROWS_PER_STATEMENT) yield batch.splice(0);
+  }
+  if (batch.length > 0) yield batch;
+}
+
+async function* readPostgresRows(trx: Db, table: keyof Tables): AsyncGenerator<Row[]> {
+  await sql`declare batches cursor for select * from ${sql.table(table)}`.execute(trx);
+  for (;;) {
+    const { rows } = await sql<Row>`fetch ${sql.lit(ROWS_PER_STATEMENT)} from batches`.execute(trx);
+    if (rows.length === 0) break;
+    yield rows;
+  }
+  await sql`close batches`.execute(trx);
 }
 
 class ImmediateSqliteDriver extends SqliteDriver {
   /** A deferred transaction fails, instead of waiting, when another process wrote since its first read. */
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
+    await connection.executeQuery(
+      CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
+    );
   }
 }
 
@@ -72,6 +98,7 @@ function openSqlite(dataDir: string): Engine {
     db,
     columnTypes: { key: sql`text` },
     lockForMigration: async () => {},
+    readRows: readSqliteRows,
     purgeDeleted: () => sql`pragma wal_checkpoint(truncate)`.execute(db),
   };
 }
@@ -111,6 +138,7 @@ function openPostgres(connectionString: string): Engine {
     db: new Kysely<Tables>({ dialect }),
     columnTypes: { key: sql`text collate "C"` },
     purgeDeleted: async () => {},
+    readRows: readPostgresRows,
     lockForMigration: (trx) => sql`select pg_advisory_xact_lock(${sql.lit(MIGRATION_LOCK)})`.execute(trx),
   };
 }

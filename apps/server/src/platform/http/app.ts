@@ -52,6 +52,7 @@ export async function createHttpApp(
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
   });
+  if (settings.METRICS_PORT) await (await import('./metrics.ts')).serveMetrics(app, settings.METRICS_PORT);
   if (log.isLevelEnabled('debug')) {
     // The pattern, not the address: addresses can hold secrets and what people searched for.
     app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) =>
