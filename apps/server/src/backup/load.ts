@@ -14,7 +14,11 @@ async function resetSchema(engine: Engine, trx: Db, names: string[]): Promise<vo
     throw new OperatorError('Este backup é de uma versão mais nova. Atualize o servidor antes de restaurar.');
   }
   for (const table of [...TABLES.toReversed(), 'kysely_migration']) await trx.schema.dropTable(table).execute();
-  await migrateWithin(engine, trx, Object.fromEntries(names.map((name) => [name, migrations[name]!])));
+  await migrateWithin(
+    engine,
+    trx,
+    Object.fromEntries(Object.entries(migrations).filter(([name]) => names.includes(name))),
+  );
   for (const { name } of await trx.introspection.getTables()) {
     if (TABLES.includes(name as keyof Tables)) await sql`delete from ${sql.table(name)}`.execute(trx);
   }

@@ -29,19 +29,19 @@ export function AdSlot(): ReactElement {
   const [draw] = useState(Math.random);
   const sponsors = useSponsors().data?.map(({ title, text, url }) => ({ title, text, open: () => openLink(url) }));
   const banners = sponsors?.length ? sponsors : OWN_BANNERS;
-  const { title, text, open } = banners[Math.floor(draw * banners.length)]!;
+  const banner = banners[Math.floor(draw * banners.length)];
   return (
     <View role="complementary" aria-label="Publicidade" style={styles.slot}>
       <Text variant="small" tone="muted">
         Publicidade
       </Text>
       <NetworkAd>
-        <Touchable role="link" onPress={open} style={styles.banner}>
+        <Touchable role="link" onPress={() => banner?.open()} style={styles.banner}>
           <Text tone="accent" numberOfLines={1}>
-            {title}
+            {banner?.title}
           </Text>
           <Text variant="small" numberOfLines={1}>
-            {text}
+            {banner?.text}
           </Text>
         </Touchable>
       </NetworkAd>

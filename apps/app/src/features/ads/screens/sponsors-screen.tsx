@@ -1,6 +1,6 @@
 import { newSponsorSchema, SPONSOR_LIMITS, type Sponsor } from '@anime/contract';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { api, refresh } from '../../../api';
 import {
   FormField,
@@ -30,12 +30,23 @@ function SponsorRow({ id, title, url }: Sponsor): ReactElement {
   );
 }
 
-export function SponsorsScreen(): ReactElement {
+function SponsorForm({ onAdded }: { onAdded(id: string): void }): ReactElement {
   const form = useApiForm(newSponsorSchema, { title: '', text: '', url: '' }, async (body) => {
-    await api.addSponsor({ body });
+    onAdded((await api.addSponsor({ body })).id);
     await refresh('sponsors');
-    form.reset();
   });
+  return (
+    <Section title="Novo banner">
+      <FormField form={form} name="title" label="Patrocinador" limit={SPONSOR_LIMITS.title} />
+      <FormField form={form} name="text" label="Mensagem" limit={SPONSOR_LIMITS.text} />
+      <FormField form={form} name="url" label="Endereço" inputMode="url" autoCapitalize="none" />
+      <SubmitButton form={form} label="Publicar banner" />
+    </Section>
+  );
+}
+
+export function SponsorsScreen(): ReactElement {
+  const [lastAdded, setLastAdded] = useState<string>();
   return (
     <Screen width="form">
       <Loaded query={useSponsors()}>
@@ -47,12 +58,7 @@ export function SponsorsScreen(): ReactElement {
           )
         }
       </Loaded>
-      <Section title="Novo banner">
-        <FormField form={form} name="title" label="Patrocinador" limit={SPONSOR_LIMITS.title} />
-        <FormField form={form} name="text" label="Mensagem" limit={SPONSOR_LIMITS.text} />
-        <FormField form={form} name="url" label="Endereço" inputMode="url" autoCapitalize="none" />
-        <SubmitButton form={form} label="Publicar banner" />
-      </Section>
+      <SponsorForm key={lastAdded} onAdded={setLastAdded} />
     </Screen>
   );
 }
