@@ -23,6 +23,31 @@
     - { type: opening, title: Tank!, artist: The Seatbelts }
     - { type: ending, title: The Real Folk Blues, artist: The Seatbelts feat. Mai Yamane }
 
+- id: 6
+  title: Trigun
+  format: tv
+  episodes: 26
+  duration: 24
+  season: spring
+  year: 1998
+  studios: [Madhouse]
+  source: manga
+  genres: [action, adventure, sci-fi, shounen]
+  score: 8.2
+  synopsis: >-
+    Vash, o Estouro da Boiada, tem a cabeça a prêmio por 60 bilhões de dólares duplos e a fama de arrasar cidades
+    inteiras. Enviadas por uma seguradora para conter o prejuízo, Meryl e Milly cruzam um planeta desértico atrás
+    dele e encontram um pistoleiro bobalhão, louco por rosquinhas, que se recusa a matar.
+  cast:
+    - { character: Vash, voice: Masaya Onosaka }
+    - { character: Meryl Stryfe, voice: Hiromi Tsuru }
+    - { character: Milly Thompson, voice: Satsuki Yukino }
+    - { character: Nicholas D. Wolfwood, voice: Sho Hayami }
+    - { character: Legato Bluesummers, voice: Toshihiko Seki, villain: true }
+  soundtrack:
+    - { type: opening, title: H.T., artist: Tsuneo Imahori }
+    - { type: ending, title: Kaze wa Mirai ni Fuku, artist: "AKIMA & NEOS" }
+
 - id: 19
   title: Monster
   format: tv
@@ -120,7 +145,7 @@
   synopsis: >-
     Chamado a Tóquio-3 pelo pai que o abandonou, Shinji Ikari descobre que só querem dele uma coisa: que pilote o
     Evangelion, única arma capaz de deter os Anjos. Aos 14 anos, ele passa a morar com a oficial Misato e a lutar ao
-    lado de Rei e Asuka, enquanto cada batalha cobra mais um pedaço de sua cabeça.
+    lado de Rei e Asuka, enquanto cada batalha cobra mais um pedaço de sua sanidade.
   cast:
     - { character: Shinji Ikari, voice: Megumi Ogata, voicePt: Fábio Lucindo }
     - { character: Rei Ayanami, voice: Megumi Hayashibara }
@@ -130,6 +155,87 @@
   soundtrack:
     - { type: opening, title: Zankoku na Tenshi no Thesis, artist: Yoko Takahashi }
     - { type: ending, title: Fly Me to the Moon, artist: Claire }
+
+- id: 32
+  title: "Shinseiki Evangelion Movie: Air/Magokoro wo, Kimi ni"
+  titlePt: The End of Evangelion
+  aliases: [EoE]
+  format: movie
+  episodes: 1
+  duration: 87
+  season: summer
+  year: 1997
+  studios: [Gainax, Production I.G]
+  source: original
+  genres: [avant-garde, drama, sci-fi, mecha, psychological]
+  prequel: 30
+  score: 8.6
+  synopsis: >-
+    Com os Anjos fora do caminho, a SEELE se volta contra a NERV para pôr em prática o Projeto de Instrumentalidade
+    Humana. Misato tenta levar um Shinji apático até o Eva-01 em meio à invasão do quartel-general, enquanto Gendo
+    segue o próprio plano ao lado de Rei. O filme dá outro desfecho à série de TV.
+  cast:
+    - { character: Shinji Ikari, voice: Megumi Ogata }
+    - { character: Rei Ayanami, voice: Megumi Hayashibara }
+    - { character: Asuka Langley Soryu, voice: Yuko Miyamura }
+    - { character: Misato Katsuragi, voice: Kotono Mitsuishi }
+    - { character: Gendo Ikari, voice: Fumihiko Tachiki }
+  soundtrack:
+    - { type: ending, title: "Thanatos -If I Can't Be Yours-", artist: "Loren & Mash" }
+
+- id: 33
+  title: Kenpuu Denki Berserk
+  titlePt: Berserk
+  aliases: [Berserk 1997]
+  format: tv
+  episodes: 25
+  duration: 23
+  season: fall
+  year: 1997
+  studios: [OLM]
+  source: manga
+  genres: [action, adventure, drama, fantasy, horror, seinen]
+  score: 8.6
+  synopsis: >-
+    Criado em campos de batalha, o mercenário Guts só confia na própria espada até perder um duelo para Griffith,
+    líder do Bando do Falcão. Obrigado a entrar no grupo, ele luta pelo reino de Midland, bate de frente com a
+    comandante Casca e começa a medir o preço do sonho de um homem que quer um reino só seu.
+  cast:
+    - { character: Guts, voice: Nobutoshi Canna }
+    - { character: Griffith, voice: Toshiyuki Morikawa }
+    - { character: Casca, voice: Yuko Miyamura }
+    - { character: Judeau, voice: Akira Ishida }
+    - { character: Zodd, voice: Kenji Utsumi, villain: true }
+  soundtrack:
+    - { type: opening, title: Tell Me Why, artist: Penpals }
+    - { type: ending, title: Waiting So Long, artist: Silver Fins }
+
+- id: 43
+  title: Koukaku Kidoutai
+  titlePt: O Fantasma do Futuro
+  aliases: [Ghost in the Shell, GitS]
+  format: movie
+  episodes: 1
+  duration: 82
+  season: fall
+  year: 1995
+  studios: [Production I.G]
+  source: manga
+  genres: [action, mystery, sci-fi, psychological, seinen]
+  sequel: 468
+  score: 8.3
+  synopsis: >-
+    Em 2029, cérebros se ligam direto à rede e podem ser invadidos como qualquer computador. A major Motoko
+    Kusanagi, ciborgue da Seção 9, caça com Batou e Togusa o Mestre dos Fantoches, hacker que reescreve as
+    lembranças das vítimas. Quanto mais avança no caso, mais ela duvida do que ainda tem de humano.
+  cast:
+    - { character: Motoko Kusanagi, voice: Atsuko Tanaka }
+    - { character: Batou, voice: Akio Otsuka }
+    - { character: Togusa, voice: Koichi Yamadera }
+    - { character: Daisuke Aramaki, voice: Tamio Oki }
+    - { character: Mestre dos Fantoches, voice: Iemasa Kayumi, villain: true }
+  soundtrack:
+    - { type: ending, title: Reincarnation, artist: Kenji Kawai }
 
 - id: 44
   title: "Rurouni Kenshin: Meiji Kenkaku Romantan - Tsuioku-hen"
@@ -153,6 +259,194 @@
     - { character: Tomoe Yukishiro, voice: Junko Iwao }
     - { character: Hiko Seijuro, voice: Shuichi Ikeda }
     - { character: Kogoro Katsura, voice: Tomokazu Seki }
+
+- id: 45
+  title: "Rurouni Kenshin: Meiji Kenkaku Romantan"
+  titlePt: Samurai X
+  aliases: [Rurouni Kenshin]
+  format: tv
+  episodes: 94
+  duration: 25
+  season: winter
+  year: 1996
+  studios: [Gallop, Studio Deen]
+  source: manga
+  genres: [action, adventure, comedy, romance, historical, shounen]
+  prequel: 44
+  score: 8.3
+  synopsis: >-
+    Temido no fim do xogunato como Battousai, o Retalhador, Kenshin Himura virou andarilho e carrega uma espada de
+    lâmina invertida para nunca mais matar. Em Tóquio, ele ganha abrigo no dojo de Kaoru Kamiya e a amizade de
+    Yahiko e Sanosuke, mas velhos inimigos aparecem para pôr o juramento à prova.
+  cast:
+    - { character: Kenshin Himura, voice: Mayo Suzukaze, voicePt: Tatá Guarnieri }
+    - { character: Kaoru Kamiya, voice: Miki Fujitani, voicePt: Denise Reis }
+    - { character: Sanosuke Sagara, voice: Yuji Ueda }
+    - { character: Yahiko Myojin, voice: Miina Tominaga }
+    - { character: Hajime Saito, voice: Hirotaka Suzuoki }
+    - { character: Makoto Shishio, voice: Masanori Ikeda, villain: true }
+  soundtrack:
+    - { type: opening, title: Sobakasu, artist: Judy and Mary }
+    - { type: opening, title: "1/2", artist: Makoto Kawamoto }
+    - { type: ending, title: Tactics, artist: The Yellow Monkey }
+    - { type: ending, title: "Heart of Sword: Yoake Mae", artist: T.M.Revolution }
+
+- id: 47
+  title: Akira
+  format: movie
+  episodes: 1
+  duration: 124
+  season: summer
+  year: 1988
+  studios: [Tokyo Movie Shinsha]
+  source: manga
+  genres: [action, horror, sci-fi, supernatural, seinen]
+  score: 8.2
+  synopsis: >-
+    Neo-Tóquio, 2019: erguida sobre as ruínas da antiga capital, a cidade ferve com protestos e gangues de
+    motoqueiros. Depois de um acidente com uma criança estranha, Tetsuo é levado pelo exército e desperta poderes
+    que mal controla. Kaneda sai atrás do amigo e esbarra no segredo militar chamado Akira.
+  cast:
+    - { character: Shotaro Kaneda, voice: Mitsuo Iwata }
+    - { character: Tetsuo Shima, voice: Nozomu Sasaki }
+    - { character: Kei, voice: Mami Koyama }
+    - { character: Coronel Shikishima, voice: Taro Ishida }
+  soundtrack:
+    - { type: ending, title: Kaneda, artist: Geinoh Yamashirogumi }
+
+- id: 71
+  title: Full Metal Panic!
+  aliases: [FMP]
+  format: tv
+  episodes: 24
+  duration: 23
+  season: winter
+  year: 2002
+  studios: [Gonzo]
+  source: light-novel
+  genres: [action, comedy, sci-fi, mecha, military]
+  sequel: 72
+  score: 7.6
+  synopsis: >-
+    Sargento da organização mercenária Mithril, Sousuke Sagara se matricula em um colégio japonês para proteger
+    Kaname Chidori sem que ela saiba. Ele pilota robôs de combate como poucos, mas vê uma bomba em cada armário da
+    escola. As trapalhadas perdem a graça quando terroristas vêm mesmo atrás da garota.
+  cast:
+    - { character: Sousuke Sagara, voice: Tomokazu Seki }
+    - { character: Kaname Chidori, voice: Satsuki Yukino }
+    - { character: Teletha Testarossa, voice: Yukana }
+    - { character: Kurz Weber, voice: Shinichiro Miki }
+    - { character: Melissa Mao, voice: Michiko Neya }
+    - { character: Gauron, voice: Masahiko Tanaka, villain: true }
+  soundtrack:
+    - { type: opening, title: Tomorrow, artist: Mikuni Shimokawa }
+    - { type: ending, title: Karenai Hana, artist: Mikuni Shimokawa }
+
+- id: 120
+  title: Fruits Basket
+  aliases: [Furuba, Fruits Basket 2001]
+  format: tv
+  episodes: 26
+  duration: 24
+  season: summer
+  year: 2001
+  studios: [Studio Deen]
+  source: manga
+  genres: [comedy, drama, romance, supernatural, shoujo]
+  score: 7.7
+  synopsis: >-
+    Órfã e morando escondida numa barraca, Tohru Honda é acolhida na casa do colega Yuki Sohma em troca de ajuda nas
+    tarefas. Logo descobre que ele, Kyo e Shigure viram animais do zodíaco chinês quando abraçados por alguém do
+    sexo oposto. Nesta primeira adaptação, guardar o segredo a aproxima das mágoas da família.
+  cast:
+    - { character: Tohru Honda, voice: Yui Horie }
+    - { character: Kyo Sohma, voice: Tomokazu Seki }
+    - { character: Yuki Sohma, voice: Aya Hisakawa }
+    - { character: Shigure Sohma, voice: Ryotaro Okiayu }
+    - { character: Akito Sohma, voice: Murasaki Wakaba, villain: true }
+  soundtrack:
+    - { type: opening, title: For Fruits Basket, artist: Ritsuko Okazaki }
+    - { type: ending, title: Chiisana Inori, artist: Ritsuko Okazaki }
+
+- id: 121
+  title: Fullmetal Alchemist
+  aliases: [FMA, Hagane no Renkinjutsushi, FMA 2003]
+  format: tv
+  episodes: 51
+  duration: 24
+  season: fall
+  year: 2003
+  studios: [Bones]
+  source: manga
+  genres: [action, adventure, drama, fantasy, military, shounen]
+  sequel: 430
+  score: 8.1
+  synopsis: >-
+    Tentar trazer a mãe de volta custou a Edward Elric um braço e uma perna, e deixou a alma do caçula Alphonse
+    presa a uma armadura. Ed se torna alquimista federal para procurar a Pedra Filosofal e recuperar os corpos dos
+    dois. Esta primeira versão parte do mangá e depois segue uma trama própria.
+  cast:
+    - { character: Edward Elric, voice: Romi Park, voicePt: Marcelo Campos }
+    - { character: Alphonse Elric, voice: Rie Kugimiya, voicePt: Rodrigo Andreatto }
+    - { character: Roy Mustang, voice: Toru Okawa, voicePt: Hermes Baroli }
+    - { character: Winry Rockbell, voice: Megumi Toyoguchi }
+    - { character: Luxúria, voice: Yuko Sato, villain: true }
+    - { character: Inveja, voice: Mayumi Yamaguchi, villain: true }
+  soundtrack:
+    - { type: opening, title: Melissa, artist: Porno Graffitti }
+    - { type: opening, title: Ready Steady Go, artist: L'Arc-en-Ciel }
+    - { type: opening, title: Rewrite, artist: Asian Kung-Fu Generation }
+    - { type: ending, title: Kesenai Tsumi, artist: Nana Kitade }
+
+- id: 136
+  title: Hunter x Hunter
+  aliases: [HxH 1999, Hunter x Hunter 1999]
+  format: tv
+  episodes: 62
+  duration: 23
+  season: fall
+  year: 1999
+  studios: [Nippon Animation]
+  source: manga
+  genres: [action, adventure, fantasy, shounen]
+  sequel: 137
+  score: 8.4
+  synopsis: >-
+    Ao saber que o pai está vivo e é um Hunter lendário, Gon Freecss deixa a Ilha da Baleia para prestar o mesmo
+    exame que ele. Entre provas que eliminam e até matam candidatos, faz amizade com Kurapika, Leorio e Killua e
+    chama a atenção do perigoso Hisoka. É a primeira série de TV baseada no mangá.
+  cast:
+    - { character: Gon Freecss, voice: Junko Takeuchi }
+    - { character: Killua Zoldyck, voice: Kanako Mitsuhashi }
+    - { character: Kurapika, voice: Yuki Kaida }
+    - { character: Leorio, voice: Hozumi Goda }
+    - { character: Hisoka, voice: Hiroki Takahashi, villain: true }
+  soundtrack:
+    - { type: opening, title: Ohayou., artist: Keno }
+    - { type: ending, title: Kaze no Uta, artist: Minako Honda }
+
+- id: 154
+  title: Shaman King
+  format: tv
+  episodes: 64
+  duration: 23
+  season: summer
+  year: 2001
+  studios: [Xebec]
+  source: manga
+  genres: [action, adventure, comedy, supernatural, shounen]
+  score: 7.8
+  synopsis: >-
+    Cortando caminho pelo cemitério, Manta conhece Yoh Asakura, um garoto sossegado que conversa com fantasmas e
+    empresta o corpo a eles. Unido ao samurai Amidamaru e treinado sem dó pela noiva Anna, Yoh se prepara para o
+    torneio que, a cada quinhentos anos, escolhe o Rei Xamã. Ele só quer uma vida tranquila.
+  cast:
+    - { character: Yoh Asakura, voice: Yuko Sato }
+    - { character: Anna Kyouyama, voice: Megumi Hayashibara }
+    - { character: Amidamaru, voice: Katsuyuki Konishi }
+  soundtrack:
+    - { type: opening, title: Over Soul, artist: Megumi Hayashibara }
+    - { type: ending, title: Trust You, artist: Megumi Hayashibara }
 
 - id: 164
   title: Mononoke Hime
@@ -204,6 +498,53 @@
   soundtrack:
     - { type: ending, title: Itsumo Nando demo, artist: Yumi Kimura }
 
+- id: 205
+  title: Samurai Champloo
+  format: tv
+  episodes: 26
+  duration: 24
+  season: spring
+  year: 2004
+  studios: [Manglobe]
+  source: original
+  genres: [action, adventure, comedy, historical]
+  score: 8.5
+  synopsis: >-
+    A garçonete Fuu salva da execução dois espadachins que só querem matar um ao outro: o vagabundo Mugen e o ronin
+    Jin. Em troca, exige que a ajudem a achar o samurai com cheiro de girassóis. Sempre com fome e sem um tostão, o
+    trio atravessa um Japão do período Edo misturado com hip-hop e grafite.
+  cast:
+    - { character: Mugen, voice: Kazuya Nakai }
+    - { character: Jin, voice: Ginpei Sato }
+    - { character: Fuu, voice: Ayako Kawasumi }
+    - { character: Kagetoki Kariya, voice: Takayuki Sugo, villain: true }
+  soundtrack:
+    - { type: opening, title: Battlecry, artist: Nujabes feat. Shing02 }
+    - { type: ending, title: Shiki no Uta, artist: MINMI }
+
+- id: 210
+  title: Ranma ½
+  aliases: [Ranma 1/2]
+  format: tv
+  episodes: 161
+  duration: 23
+  season: spring
+  year: 1989
+  studios: [Studio Deen]
+  source: manga
+  genres: [action, comedy, romance, martial-arts, shounen]
+  score: 7.8
+  synopsis: >-
+    Treinando na China, Ranma Saotome caiu numa fonte amaldiçoada e agora vira garota ao contato com água fria; seu
+    pai vira panda. É assim que os dois chegam ao dojo Tendo, onde Ranma foi prometido a Akane, que não quer saber
+    de rapazes. Rivais e pretendentes das duas formas dele não param de aparecer.
+  cast:
+    - { character: Ranma Saotome, voice: Kappei Yamaguchi }
+    - { character: Akane Tendo, voice: Noriko Hidaka }
+    - { character: Ryouga Hibiki, voice: Koichi Yamadera }
+  soundtrack:
+    - { type: opening, title: Jajauma ni Sasenaide, artist: Etsuko Nishio }
+
 - id: 223
   title: Dragon Ball
   aliases: [DB]
@@ -231,6 +572,110 @@
     - { type: opening, title: Makafushigi Adventure!, artist: Hiroki Takahashi }
     - { type: ending, title: Romantic Ageru yo, artist: Ushio Hashimoto }
 
+- id: 225
+  title: Dragon Ball GT
+  aliases: [DBGT]
+  format: tv
+  episodes: 64
+  duration: 24
+  season: winter
+  year: 1996
+  studios: [Toei Animation]
+  source: original
+  genres: [action, adventure, comedy, fantasy, sci-fi, shounen]
+  prequel: 813
+  score: 6.5
+  synopsis: >-
+    Um pedido desastrado de Pilaf transforma Goku em criança de novo e espalha as Esferas do Dragão de estrelas
+    negras pela galáxia. Se elas não forem reunidas em um ano, a Terra vai explodir. Goku parte numa nave com Trunks
+    e a neta Pan, pulando de planeta em planeta com a ajuda do robozinho Giru.
+  cast:
+    - { character: Goku, voice: Masako Nozawa }
+    - { character: Pan, voice: Yuko Minaguchi }
+    - { character: Trunks, voice: Takeshi Kusao, voicePt: Marcelo Campos }
+    - { character: Vegeta, voice: Ryo Horikawa, voicePt: Alfredo Rollo }
+    - { character: Baby, voice: Yusuke Numata, villain: true }
+  soundtrack:
+    - { type: opening, title: Dan Dan Kokoro Hikareteku, artist: Field of View }
+    - { type: ending, title: Hitori ja Nai, artist: Deen }
+    - { type: ending, title: Don't You See!, artist: Zard }
+
+- id: 226
+  title: Elfen Lied
+  format: tv
+  episodes: 13
+  duration: 25
+  season: summer
+  year: 2004
+  studios: [Arms]
+  source: manga
+  genres: [action, drama, horror, romance, psychological, seinen]
+  score: 7.5
+  synopsis: >-
+    Lucy, uma mutante de chifres e braços invisíveis, foge do laboratório onde era cobaia e deixa um massacre para
+    trás. Ferida na cabeça, surge numa praia de Kamakura com a mente de uma criança, capaz de dizer apenas "Nyu". Os
+    primos Kouta e Yuka a levam para casa sem imaginar quem ela é nem quem a persegue.
+  cast:
+    - { character: Lucy, voice: Sanae Kobayashi }
+    - { character: Kouta, voice: Chihiro Suzuki }
+    - { character: Yuka, voice: Mamiko Noto }
+    - { character: Nana, voice: Yuki Matsuoka }
+    - { character: Bando, voice: Joji Nakata, villain: true }
+  soundtrack:
+    - { type: opening, title: Lilium, artist: Kumiko Noma }
+    - { type: ending, title: Be Your Girl, artist: Chieko Kawabe }
+
+- id: 227
+  title: FLCL
+  aliases: [Fooly Cooly, Furi Kuri]
+  format: ova
+  episodes: 6
+  duration: 25
+  season: spring
+  year: 2000
+  studios: [Gainax, Production I.G]
+  source: original
+  genres: [action, avant-garde, comedy, sci-fi, mecha]
+  score: 8.0
+  synopsis: >-
+    Naota, de 12 anos, jura que nada acontece na sua cidade, até ser atropelado por uma Vespa e levar um golpe de
+    baixo elétrico na testa. Do galo começam a sair robôs, e a culpada, Haruko, se instala na casa dele como
+    empregada. Entre ela e Mamimi, a namorada do irmão ausente, crescer fica bem mais confuso.
+  cast:
+    - { character: Naota Nandaba, voice: Jun Mizuki }
+    - { character: Haruko Haruhara, voice: Mayumi Shintani }
+    - { character: Mamimi Samejima, voice: Izumi Kasagi }
+    - { character: Eri Ninamori, voice: Mika Ito }
+  soundtrack:
+    - { type: ending, title: Ride on Shooting Star, artist: the pillows }
+
+- id: 232
+  title: Cardcaptor Sakura
+  titlePt: Sakura Card Captors
+  format: tv
+  episodes: 70
+  duration: 25
+  season: spring
+  year: 1998
+  studios: [Madhouse]
+  source: manga
+  genres: [adventure, comedy, romance, magical-girl, shoujo]
+  sequel: 35320
+  score: 8.2
+  synopsis: >-
+    Sakura Kinomoto abre um livro no porão de casa e espalha pela cidade as Cartas Clow, cada uma com um poder e um
+    temperamento. O guardião Kero a nomeia caçadora e exige que recolha todas. A amiga Tomoyo filma as capturas e
+    costura as roupas, e o aluno novo Syaoran Li chega decidido a ficar com as cartas.
+  cast:
+    - { character: Sakura Kinomoto, voice: Sakura Tange, voicePt: Marli Bortoletto }
+    - { character: Kero, voice: Aya Hisakawa }
+    - { character: Tomoyo Daidouji, voice: Junko Iwao }
+    - { character: Syaoran Li, voice: Motoko Kumai }
+  soundtrack:
+    - { type: opening, title: Catch You Catch Me, artist: Gumi }
+    - { type: opening, title: Platinum, artist: Maaya Sakamoto }
+    - { type: ending, title: Groovy!, artist: Kohmi Hirose }
+
 - id: 245
   title: Great Teacher Onizuka
   aliases: [GTO]
@@ -256,6 +701,35 @@
     - { type: opening, title: Driver's High, artist: "L'Arc~en~Ciel" }
     - { type: opening, title: Hitori no Yoru, artist: Porno Graffitti }
     - { type: ending, title: Last Piece, artist: Kirari }
+
+- id: 249
+  title: InuYasha
+  format: tv
+  episodes: 167
+  duration: 24
+  season: fall
+  year: 2000
+  studios: [Sunrise]
+  source: manga
+  genres: [action, adventure, fantasy, romance, historical, shounen]
+  sequel: 6811
+  score: 7.9
+  synopsis: >-
+    Puxada para dentro do poço do templo da família, Kagome vai parar no Japão feudal e liberta InuYasha, um
+    meio-youkai lacrado numa árvore há cinquenta anos. Quando a Joia de Quatro Almas se estilhaça, os dois têm de
+    juntar os fragmentos antes de Naraku, com a ajuda de Shippou, Miroku e Sango.
+  cast:
+    - { character: InuYasha, voice: Kappei Yamaguchi, voicePt: Mauro Eduardo }
+    - { character: Kagome Higurashi, voice: Satsuki Yukino, voicePt: Letícia Quinto }
+    - { character: Miroku, voice: Koji Tsujitani }
+    - { character: Sango, voice: Hoko Kuwashima }
+    - { character: Sesshoumaru, voice: Ken Narita }
+    - { character: Naraku, voice: Toshiyuki Morikawa, villain: true }
+  soundtrack:
+    - { type: opening, title: Change the World, artist: V6 }
+    - { type: ending, title: My Will, artist: Dream }
+    - { type: ending, title: Fukai Mori, artist: Do As Infinity }
+    - { type: ending, title: Dearest, artist: Ayumi Hamasaki }
 
 - id: 263
   title: Hajime no Ippo
@@ -311,6 +785,113 @@
     - { type: opening, title: D-tecnoLife, artist: UVERworld }
     - { type: ending, title: Life is Like a Boat, artist: Rie fu }
 
+- id: 270
+  title: Hellsing
+  format: tv
+  episodes: 13
+  duration: 23
+  season: fall
+  year: 2001
+  studios: [Gonzo]
+  source: manga
+  genres: [action, horror, supernatural, seinen]
+  score: 7.5
+  synopsis: >-
+    Sob o comando de Integra, a Organização Hellsing protege a Inglaterra dos mortos-vivos usando um deles como
+    arma: o vampiro Alucard. Numa missão, ele transforma a policial Seras Victoria, que precisa aceitar a nova
+    natureza enquanto o grupo investiga uma onda de vampiros fabricados com chips.
+  cast:
+    - { character: Alucard, voice: Joji Nakata }
+    - { character: Integra Hellsing, voice: Yoshiko Sakakibara }
+    - { character: Seras Victoria, voice: Fumiko Orikasa }
+    - { character: Walter, voice: Motomu Kiyokawa }
+    - { character: Alexander Anderson, voice: Nachi Nozawa, villain: true }
+  soundtrack:
+    - { type: opening, title: Logos Naki World, artist: Yasushi Ishii }
+    - { type: ending, title: Shine, artist: Mr. Big }
+
+- id: 339
+  title: Serial Experiments Lain
+  aliases: [Lain, SEL]
+  format: tv
+  episodes: 13
+  duration: 23
+  season: summer
+  year: 1998
+  studios: [Triangle Staff]
+  source: original
+  genres: [avant-garde, drama, mystery, sci-fi, psychological]
+  score: 8.1
+  synopsis: >-
+    Dias depois da morte de uma aluna, as colegas recebem e-mails em que ela diz continuar viva dentro da Wired, a
+    rede mundial. A tímida Lain Iwakura, que mal ligava o computador, resolve responder. À medida que enche o quarto
+    de máquinas, ouve falar de outra Lain e já não sabe onde a realidade termina.
+  cast:
+    - { character: Lain Iwakura, voice: Kaori Shimizu }
+    - { character: Alice Mizuki, voice: Yoko Asada }
+    - { character: Mika Iwakura, voice: Ayako Kawasumi }
+    - { character: Yasuo Iwakura, voice: Ryusuke Obayashi }
+    - { character: Masami Eiri, voice: Sho Hayami }
+  soundtrack:
+    - { type: opening, title: Duvet, artist: Bôa }
+    - { type: ending, title: Tooi Sakebi, artist: Reichi Nakaido }
+
+- id: 355
+  title: Shakugan no Shana
+  aliases: [Shana]
+  format: tv
+  episodes: 24
+  duration: 23
+  season: fall
+  year: 2005
+  studios: [J.C.Staff]
+  source: light-novel
+  genres: [action, drama, fantasy, romance, school]
+  sequel: 2787
+  score: 7.4
+  synopsis: >-
+    O tempo congela na volta da escola, e Yuji Sakai fica sabendo que já morreu: ele é só uma Tocha, um resto de
+    existência prestes a se apagar. Quem dá a notícia é uma guerreira de cabelos em chamas, a quem ele chama de
+    Shana. Como o rapaz abriga um tesouro cobiçado por criaturas de outro mundo, ela passa a vigiá-lo.
+  cast:
+    - { character: Shana, voice: Rie Kugimiya }
+    - { character: Yuji Sakai, voice: Satoshi Hino }
+    - { character: Alastor, voice: Masashi Ebara }
+    - { character: Kazumi Yoshida, voice: Ayako Kawasumi }
+    - { character: Margery Daw, voice: Hitomi Nabatame }
+    - { character: Friagne, voice: Junichi Suwabe, villain: true }
+  soundtrack:
+    - { type: opening, title: Hishoku no Sora, artist: Mami Kawada }
+    - { type: opening, title: Being, artist: Kotoko }
+    - { type: ending, title: Yoake Umarekuru Shoujo, artist: Yoko Takahashi }
+
+- id: 356
+  title: Fate/stay night
+  aliases: [FSN, Fate 2006]
+  format: tv
+  episodes: 24
+  duration: 24
+  season: winter
+  year: 2006
+  studios: [Studio Deen]
+  source: visual-novel
+  genres: [action, fantasy, romance, supernatural]
+  score: 7.3
+  synopsis: >-
+    Aprendiz de mago que mal sabe consertar objetos, Shirou Emiya presencia um duelo no colégio e, para não morrer,
+    acaba invocando a espadachim Saber. Assim entra na Guerra do Santo Graal, em que sete mestres e seus heróis
+    lendários disputam um desejo. Aliado a Rin Tohsaka, ele insiste em vencer sem sacrificar ninguém.
+  cast:
+    - { character: Shirou Emiya, voice: Noriaki Sugiyama }
+    - { character: Saber, voice: Ayako Kawasumi }
+    - { character: Rin Tohsaka, voice: Kana Ueda }
+    - { character: Archer, voice: Junichi Suwabe }
+    - { character: Illya, voice: Mai Kadowaki }
+    - { character: Gilgamesh, voice: Tomokazu Seki, villain: true }
+  soundtrack:
+    - { type: opening, title: Disillusion, artist: Sachi Tainaka }
+    - { type: ending, title: Anata ga Ita Mori, artist: Jyukai }
+
 - id: 392
   title: "Yuu☆Yuu☆Hakusho"
   titlePt: Yu Yu Hakusho
@@ -364,6 +945,53 @@
   soundtrack:
     - { type: ending, title: Sekai no Yakusoku, artist: Chieko Baisho }
 
+- id: 435
+  title: Magic Knight Rayearth
+  titlePt: Guerreiras Mágicas de Rayearth
+  format: tv
+  episodes: 20
+  duration: 25
+  season: fall
+  year: 1994
+  studios: [Tokyo Movie Shinsha]
+  source: manga
+  genres: [adventure, drama, fantasy, isekai, magical-girl, mecha, shoujo]
+  sequel: 1563
+  score: 7.5
+  synopsis: >-
+    Três estudantes que nem se conhecem visitam a Torre de Tóquio quando um clarão as leva a Cefiro, mundo
+    sustentado pelas orações de uma princesa agora prisioneira. Lucy, Marine e Anne, como ficaram conhecidas no
+    Brasil, só poderão voltar depois de se tornarem Guerreiras Mágicas e despertarem os três gênios.
+  cast:
+    - { character: Hikaru Shidou, voice: Hekiru Shiina }
+    - { character: Umi Ryuuzaki, voice: Konami Yoshida }
+    - { character: Fuu Hououji, voice: Hiroko Kasahara }
+  soundtrack:
+    - { type: opening, title: Yuzurenai Negai, artist: Naomi Tamura }
+
+- id: 437
+  title: Perfect Blue
+  format: movie
+  episodes: 1
+  duration: 81
+  season: winter
+  year: 1998
+  studios: [Madhouse]
+  source: novel
+  genres: [avant-garde, drama, horror, suspense, psychological]
+  score: 8.5
+  synopsis: >-
+    Mima Kirigoe larga o trio pop CHAM! para tentar a carreira de atriz, e nem todos os fãs aceitam a mudança.
+    Enquanto grava cenas cada vez mais pesadas, ela descobre um site que narra sua rotina em detalhes, como se fosse
+    seu diário. Crimes começam a cercá-la, e fica difícil separar o papel, o delírio e a vida.
+  cast:
+    - { character: Mima Kirigoe, voice: Junko Iwao }
+    - { character: Rumi Hidaka, voice: Rica Matsumoto }
+    - { character: Tadokoro, voice: Shinpachi Tsuji }
+    - { character: Me-Mania, voice: Masaaki Okura, villain: true }
+  soundtrack:
+    - { type: ending, title: Season, artist: M-Voice }
+
 - id: 457
   title: Mushishi
   aliases: [Mushi-Shi]
@@ -387,6 +1015,109 @@
     - { character: Nui, voice: Mika Doi }
   soundtrack:
     - { type: opening, title: The Sore Feet Song, artist: Ally Kerr }
+
+- id: 481
+  title: "Yu☆Gi☆Oh! Duel Monsters"
+  titlePt: Yu-Gi-Oh!
+  aliases: [Yugioh]
+  format: tv
+  episodes: 224
+  duration: 23
+  season: spring
+  year: 2000
+  studios: [Gallop]
+  source: manga
+  genres: [adventure, fantasy, shounen]
+  sequel: 482
+  score: 7.5
+  synopsis: >-
+    Ao montar o Enigma do Milênio, o tímido Yugi Muto passa a dividir o corpo com um espírito antigo, mestre em
+    jogos. Sua vitória sobre Seto Kaiba nos Monstros de Duelo atrai Pegasus, criador das cartas, que aprisiona a
+    alma de seu avô. Com Joey, Téa e Tristan, Yugi vai disputá-la no Reino dos Duelistas.
+  cast:
+    - { character: Yugi Muto, voice: Shunsuke Kazama, voicePt: Marcelo Campos }
+    - { character: Seto Kaiba, voice: Kenjiro Tsuda }
+    - { character: Katsuya Jonouchi, voice: Hiroki Takahashi }
+  soundtrack:
+    - { type: opening, title: Voice, artist: Cloud }
+    - { type: ending, title: Genki no Shower, artist: Aki Maeda }
+
+- id: 512
+  title: Majo no Takkyuubin
+  titlePt: O Serviço de Entregas da Kiki
+  aliases: [Kiki's Delivery Service]
+  format: movie
+  episodes: 1
+  duration: 103
+  season: summer
+  year: 1989
+  studios: [Studio Ghibli]
+  source: novel
+  genres: [adventure, comedy, drama, fantasy]
+  score: 8.2
+  synopsis: >-
+    Toda bruxa deve passar um ano longe de casa ao completar 13 anos, e Kiki escolhe uma cidade à beira-mar para
+    viver com o gato Jiji. Como só sabe voar, monta um serviço de entregas na padaria de Osono. Entre clientes
+    difíceis e a amizade com Tombo, ela descobre o cansaço e as dúvidas de se virar sozinha.
+  cast:
+    - { character: Kiki, voice: Minami Takayama }
+    - { character: Jiji, voice: Rei Sakuma }
+    - { character: Tombo, voice: Kappei Yamaguchi }
+    - { character: Osono, voice: Keiko Toda }
+  soundtrack:
+    - { type: opening, title: Rouge no Dengon, artist: Yumi Arai }
+    - { type: ending, title: Yasashisa ni Tsutsumareta Nara, artist: Yumi Arai }
+
+- id: 513
+  title: Tenkuu no Shiro Laputa
+  titlePt: O Castelo no Céu
+  aliases: [Castle in the Sky, Laputa]
+  format: movie
+  episodes: 1
+  duration: 124
+  season: summer
+  year: 1986
+  studios: [Studio Ghibli]
+  source: original
+  genres: [adventure, fantasy, romance, sci-fi]
+  score: 8.3
+  synopsis: >-
+    Uma menina desce flutuando do céu e cai nos braços de Pazu, ajudante numa mina. Ela é Sheeta, e o cristal que
+    leva no pescoço aponta para Laputa, a ilha voadora que o pai do garoto jurava ter visto. Os dois correm para
+    chegar lá, perseguidos pelos piratas de Dola e pelos soldados a serviço de Muska.
+  cast:
+    - { character: Pazu, voice: Mayumi Tanaka }
+    - { character: Sheeta, voice: Keiko Yokozawa }
+    - { character: Dola, voice: Kotoe Hatsui }
+    - { character: Muska, voice: Minori Terada, villain: true }
+  soundtrack:
+    - { type: ending, title: Kimi wo Nosete, artist: Azumi Inoue }
+
+- id: 523
+  title: Tonari no Totoro
+  titlePt: Meu Amigo Totoro
+  aliases: [My Neighbor Totoro]
+  format: movie
+  episodes: 1
+  duration: 86
+  season: spring
+  year: 1988
+  studios: [Studio Ghibli]
+  source: original
+  genres: [adventure, fantasy, supernatural]
+  score: 8.2
+  synopsis: >-
+    Satsuki e a pequena Mei se mudam com o pai para uma casa velha no campo, perto do hospital onde a mãe se trata.
+    Explorando o quintal, a caçula topa com Totoro, um enorme espírito da floresta que os adultos não veem. Com ele
+    e um ônibus em forma de gato, as irmãs atravessam um verão de descobertas e saudade.
+  cast:
+    - { character: Satsuki Kusakabe, voice: Noriko Hidaka }
+    - { character: Mei Kusakabe, voice: Chika Sakamoto }
+    - { character: Totoro, voice: Hitoshi Takagi }
+    - { character: Tatsuo Kusakabe, voice: Shigesato Itoi }
+  soundtrack:
+    - { type: opening, title: Sanpo, artist: Azumi Inoue }
+    - { type: ending, title: Tonari no Totoro, artist: Azumi Inoue }
 
 - id: 527
   title: Pokemon
@@ -444,6 +1175,104 @@
     - { type: opening, title: Moonlight Densetsu, artist: DALI }
     - { type: ending, title: Heart Moving, artist: Misae Takamatsu }
 
+- id: 552
+  title: Digimon Adventure
+  titlePt: Digimon
+  format: tv
+  episodes: 54
+  duration: 23
+  season: spring
+  year: 1999
+  studios: [Toei Animation]
+  source: original
+  genres: [action, adventure, comedy, fantasy, isekai, kids]
+  sequel: 1313
+  score: 7.8
+  synopsis: >-
+    Neva no acampamento de verão, e sete crianças são tragadas para o Digimundo. Tai, Matt, Sora e os outros são
+    recebidos por criaturas que já os esperavam e que evoluem quando seus parceiros correm perigo. Procurando o
+    caminho de casa, eles descobrem que foram escolhidos para salvar aquele lugar.
+  cast:
+    - { character: Taichi Yagami, voice: Toshiko Fujita }
+    - { character: Agumon, voice: Chika Sakamoto }
+    - { character: Yamato Ishida, voice: Yuto Kazama }
+  soundtrack:
+    - { type: opening, title: Butter-Fly, artist: Koji Wada }
+    - { type: ending, title: I Wish, artist: Ai Maeda }
+
+- id: 578
+  title: Hotaru no Haka
+  titlePt: Túmulo dos Vagalumes
+  aliases: [Grave of the Fireflies]
+  format: movie
+  episodes: 1
+  duration: 88
+  season: spring
+  year: 1988
+  studios: [Studio Ghibli]
+  source: novel
+  genres: [drama, historical]
+  score: 8.5
+  synopsis: >-
+    Nos últimos meses da Segunda Guerra, um bombardeio sobre Kobe deixa Seita e a irmãzinha Setsuko sem casa.
+    Tratados como um peso pela tia, eles vão morar sozinhos num abrigo abandonado, iluminado à noite por vagalumes.
+    O garoto faz de tudo para preservar a alegria da menina enquanto a comida some.
+  cast:
+    - { character: Seita, voice: Tsutomu Tatsumi }
+    - { character: Setsuko, voice: Ayano Shiraishi }
+    - { character: Mãe, voice: Yoshiko Shinohara }
+    - { character: Tia, voice: Akemi Yamaguchi }
+
+- id: 777
+  title: Hellsing Ultimate
+  aliases: [Hellsing OVA]
+  format: ova
+  episodes: 10
+  duration: 49
+  season: winter
+  year: 2006
+  studios: [Satelight, Madhouse, Graphinica]
+  source: manga
+  genres: [action, horror, supernatural, military, seinen]
+  score: 8.3
+  synopsis: >-
+    Ataques de vampiros se multiplicam pela Inglaterra, e Integra Hellsing solta sobre eles seu servo Alucard e a
+    recém-transformada Seras Victoria. O rastro leva à Millennium, um batalhão nazista escondido desde a guerra. Com
+    os matadores do Vaticano também na disputa, esta versão fiel ao mangá arma um conflito de três lados.
+  cast:
+    - { character: Alucard, voice: Joji Nakata }
+    - { character: Integra Hellsing, voice: Yoshiko Sakakibara }
+    - { character: Seras Victoria, voice: Fumiko Orikasa }
+    - { character: Alexander Anderson, voice: Norio Wakamoto }
+    - { character: Major, voice: Nobuo Tobita, villain: true }
+  soundtrack:
+    - { type: ending, title: Gradus Vita, artist: Hayato Matsuo }
+
+- id: 790
+  title: Ergo Proxy
+  format: tv
+  episodes: 23
+  duration: 25
+  season: winter
+  year: 2006
+  studios: [Manglobe]
+  source: original
+  genres: [mystery, sci-fi, suspense, psychological]
+  score: 7.9
+  synopsis: >-
+    Sob a cúpula de Romdo, humanos e androides vivem em ordem até um vírus dar consciência às máquinas. Ao
+    investigar o surto, a inspetora Re-l Mayer é atacada por um ser que o governo finge não existir. As pistas
+    apontam para o imigrante Vincent Law, que foge para a terra devastada com a pequena androide Pino.
+  cast:
+    - { character: Re-l Mayer, voice: Rie Saito }
+    - { character: Vincent Law, voice: Koji Yusa }
+    - { character: Pino, voice: Akiko Yajima }
+    - { character: Daedalus Yumeno, voice: Sanae Kobayashi }
+    - { character: Raul Creed, voice: Hikaru Hanada }
+  soundtrack:
+    - { type: opening, title: Kiri, artist: Monoral }
+    - { type: ending, title: Paranoid Android, artist: Radiohead }
+
 - id: 813
   title: Dragon Ball Z
   aliases: [DBZ]
@@ -499,6 +1328,114 @@
     - { type: opening, title: Skies of Love, artist: Michiru Akiyoshi }
     - { type: ending, title: Hikari no Hashi wo Koete, artist: Kei Ogura }
 
+- id: 849
+  title: Suzumiya Haruhi no Yuuutsu
+  aliases: [The Melancholy of Haruhi Suzumiya, Haruhi]
+  format: tv
+  episodes: 14
+  duration: 23
+  season: spring
+  year: 2006
+  studios: [Kyoto Animation]
+  source: light-novel
+  genres: [comedy, mystery, sci-fi, school]
+  sequel: 4382
+  score: 7.8
+  synopsis: >-
+    No primeiro dia de aula, Haruhi Suzumiya avisa que só se interessa por alienígenas, viajantes do tempo e
+    paranormais. Kyon comete o erro de puxar conversa e é arrastado para a Brigada SOS, o clube que ela inventa. Os
+    outros recrutas, Yuki, Mikuru e Koizumi, têm bons motivos para nunca deixá-la entediada.
+  cast:
+    - { character: Haruhi Suzumiya, voice: Aya Hirano }
+    - { character: Kyon, voice: Tomokazu Sugita }
+    - { character: Yuki Nagato, voice: Minori Chihara }
+    - { character: Mikuru Asahina, voice: Yuko Goto }
+    - { character: Itsuki Koizumi, voice: Daisuke Ono }
+  soundtrack:
+    - { type: opening, title: "Bouken Desho Desho?", artist: Aya Hirano }
+    - { type: ending, title: Hare Hare Yukai, artist: "Aya Hirano, Minori Chihara, Yuko Goto" }
+
+- id: 853
+  title: Ouran Koukou Host Club
+  titlePt: Ouran High School Host Club
+  aliases: [Ouran]
+  format: tv
+  episodes: 26
+  duration: 23
+  season: spring
+  year: 2006
+  studios: [Bones]
+  source: manga
+  genres: [comedy, romance, school, shoujo]
+  score: 8.2
+  synopsis: >-
+    Bolsista num colégio de milionários, Haruhi Fujioka procura um canto para estudar e quebra um vaso de 8 milhões
+    de ienes. Para pagar a dívida, entra no clube em que Tamaki e outros cinco rapazes entretêm as alunas com chá e
+    galanteios. Eles demoram a notar que o novo sucesso da casa é uma garota.
+  cast:
+    - { character: Haruhi Fujioka, voice: Maaya Sakamoto }
+    - { character: Tamaki Suoh, voice: Mamoru Miyano }
+    - { character: Kyoya Ootori, voice: Masaya Matsukaze }
+    - { character: Hikaru Hitachiin, voice: Kenichi Suzumura }
+    - { character: Kaoru Hitachiin, voice: Yoshinori Fujita }
+    - { character: Mitsukuni Haninozuka, voice: Ayaka Saito }
+  soundtrack:
+    - { type: opening, title: Sakura Kiss, artist: Chieko Kawabe }
+    - { type: ending, title: Shissou, artist: Last Alliance }
+
+- id: 877
+  title: Nana
+  format: tv
+  episodes: 47
+  duration: 22
+  season: spring
+  year: 2006
+  studios: [Madhouse]
+  source: manga
+  genres: [drama, romance, slice-of-life, music, shoujo]
+  score: 8.6
+  synopsis: >-
+    Duas jovens de 20 anos com o mesmo nome se conhecem no trem para Tóquio e acabam dividindo o apartamento 707.
+    Nana Komatsu vai atrás do namorado; Nana Osaki quer vencer como vocalista de uma banda punk. A amizade vira o
+    apoio das duas entre amores mal resolvidos, contas a pagar e as cobranças da fama.
+  cast:
+    - { character: Nana Osaki, voice: Romi Park }
+    - { character: Nana Komatsu, voice: Kaori }
+    - { character: Ren Honjo, voice: Hidenobu Kiuchi }
+    - { character: Nobuo Terashima, voice: Tomokazu Seki }
+    - { character: Shinichi Okazaki, voice: Akira Ishida }
+    - { character: Takumi Ichinose, voice: Toshiyuki Morikawa }
+  soundtrack:
+    - { type: opening, title: Rose, artist: Anna Tsuchiya }
+    - { type: opening, title: Wish, artist: Olivia }
+    - { type: ending, title: A Little Pain, artist: Olivia }
+
+- id: 889
+  title: Black Lagoon
+  format: tv
+  episodes: 12
+  duration: 24
+  season: spring
+  year: 2006
+  studios: [Madhouse]
+  source: manga
+  genres: [action, suspense, seinen]
+  sequel: 1519
+  score: 8.0
+  synopsis: >-
+    Sequestrado por piratas numa viagem de negócios e descartado pela própria empresa, Rokuro Okajima decide ficar
+    com os sequestradores. Agora chamado de Rock, ele faz entregas ilegais com Dutch, Benny e a pistoleira Revy. A
+    base do grupo é Roanapur, porto tailandês repartido entre máfias do mundo todo.
+  cast:
+    - { character: Revy, voice: Megumi Toyoguchi }
+    - { character: Rock, voice: Daisuke Namikawa }
+    - { character: Dutch, voice: Tsutomu Isobe }
+    - { character: Benny, voice: Hiroaki Hirata }
+    - { character: Balalaika, voice: Mami Koyama }
+  soundtrack:
+    - { type: opening, title: Red Fraction, artist: Mell }
+    - { type: ending, title: Don't Look Behind, artist: Edison }
+
 - id: 918
   title: Gintama
   format: tv
@@ -525,3 +1462,30 @@
     - { type: opening, title: Pray, artist: Tommy heavenly6 }
     - { type: opening, title: Donten, artist: DOES }
     - { type: ending, title: Fuusen Gum, artist: Captain Straydum }
+
+- id: 934
+  title: Higurashi no Naku Koro ni
+  aliases: [When They Cry, Higurashi]
+  format: tv
+  episodes: 26
+  duration: 24
+  season: spring
+  year: 2006
+  studios: [Studio Deen]
+  source: visual-novel
+  genres: [horror, mystery, supernatural, suspense, psychological]
+  sequel: 1889
+  score: 7.9
+  synopsis: >-
+    Recém-chegado ao vilarejo de Hinamizawa, Keiichi Maebara passa o verão de 1983 brincando com Rena, Mion, Satoko
+    e Rika. Então fica sabendo que todo ano, na noite do festival, uma pessoa morre e outra desaparece. As amigas
+    desconversam quando ele toca no assunto, e a desconfiança vai virando pavor.
+  cast:
+    - { character: Keiichi Maebara, voice: Soichiro Hoshi }
+    - { character: Rena Ryugu, voice: Mai Nakahara }
+    - { character: Mion Sonozaki, voice: Satsuki Yukino }
+    - { character: Satoko Hojo, voice: Mika Kanai }
+    - { character: Rika Furude, voice: Yukari Tamura }
+  soundtrack:
+    - { type: opening, title: Higurashi no Naku Koro ni, artist: Eiko Shimamiya }
+    - { type: ending, title: "Why, or Why Not", artist: Rekka Katakiri }

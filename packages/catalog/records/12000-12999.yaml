@@ -291,7 +291,7 @@
   synopsis: >-
     Perdido no prédio velho da Academia Seikyou, Teiichi Niiya conhece Yuuko, fantasma brincalhona que não lembra
     como morreu. Os dois fundam um clube de investigação paranormal e percebem que quase toda lenda da escola leva a
-    ela. Quanto mais se gostam, mais perto chega a sombra das memórias que ela rejeitou.
+    ela. Quanto mais se gostam, mais perto chegam do passado que ela esqueceu.
 
 - id: 12467
   title: Nazo no Kanojo X

@@ -576,7 +576,7 @@
   synopsis: >-
     Leonardo já se acostumou a ver o mundo quase acabar antes do almoço em Hellsalem's Lot. Os novos casos abrem
     espaço para os colegas da Libra, da espiã Chain ao mordomo Gilbert e à atiradora K.K., dividida entre missão e
-    reunião escolar. A visita da irmã, Michella, o obriga a encarar a culpa por seus olhos.
+    reunião escolar. Em meio ao caos, ele ainda carrega a culpa pela cegueira da irmã, Michella.
 
 - id: 34480
   title: "Shokugeki no Souma: Ni no Sara OVA"
@@ -594,7 +594,7 @@
   synopsis: >-
     Terminada a Eleição de Outono, Souma e os outros destaques do primeiro ano ganham uns dias longe das bancadas.
     Um episódio leva a turma a uma pousada de águas termais, onde o descanso acaba em trabalho na cozinha. O outro
-    apresenta os calouros aos veteranos da Elite dos Dez, num jantar cheio de provocações.
+    apresenta os calouros aos veteranos da Elite dos Dez, num encontro cheio de provocações.
 
 - id: 34494
   title: Sakura Quest

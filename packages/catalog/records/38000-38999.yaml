@@ -359,7 +359,7 @@
   synopsis: >-
     Midoriya consegue uma vaga na agência de Sir Nighteye, antigo parceiro de All Might, que preferia ver o veterano
     Mirio como sucessor. Na primeira patrulha, os dois esbarram em Eri, uma menina apavorada sob a guarda do mafioso
-    Overhaul. Resgatá-la vira uma operação contra a yakuza inteira.
+    Overhaul. Resgatá-la vira uma operação contra um clã inteiro da yakuza.
   cast:
     - { character: Izuku Midoriya, voice: Daiki Yamashita, voicePt: Lipe Volpato }
     - { character: Mirio Togata, voice: Tarusuke Shingaki }

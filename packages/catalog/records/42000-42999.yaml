@@ -1,3 +1,54 @@
+- id: 42203
+  title: "Re:Zero kara Hajimeru Isekai Seikatsu 2nd Season Part 2"
+  titlePt: "Re:Zero 2, Parte 2"
+  format: tv
+  episodes: 12
+  duration: 29
+  season: winter
+  year: 2021
+  studios: [White Fox]
+  source: light-novel
+  genres: [drama, fantasy, suspense, isekai, psychological]
+  prequel: 39587
+  sequel: 54857
+  score: 8.4
+  synopsis: >-
+    Encurralado entre o Santuário e a mansão, Subaru leva de Otto um soco e uma lição: não precisa resolver tudo
+    sozinho. Ele aposta com Roswaal que salvará todos nesta tentativa, sem morrer de novo. Para isso, terá de dobrar
+    Garfiel, chegar a Beatrice e confiar que Emilia pode encarar o próprio passado.
+  cast:
+    - { character: Subaru Natsuki, voice: Yusuke Kobayashi }
+    - { character: Emilia, voice: Rie Takahashi }
+    - { character: Beatrice, voice: Satomi Arai }
+    - { character: Otto Suwen, voice: Kohei Amasaki }
+  soundtrack:
+    - { type: opening, title: Long shot, artist: Mayu Maeshima }
+    - { type: ending, title: Believe in you, artist: nonoc }
+
+- id: 42249
+  title: Tokyo Revengers
+  format: tv
+  episodes: 24
+  duration: 23
+  season: spring
+  year: 2021
+  studios: [LIDENFILMS]
+  source: manga
+  genres: [action, drama, shounen]
+  sequel: 50608
+  score: 7.8
+  synopsis: >-
+    Aos 26 anos e sem rumo, Takemichi Hanagaki vê na TV que Hinata, sua única namorada, morreu por causa da gangue
+    Tokyo Manji. Empurrado nos trilhos do trem, ele acorda doze anos no passado. Chorão e ruim de briga, precisa se
+    aproximar dos líderes Mikey e Draken para mudar o que a gangue vai se tornar.
+  cast:
+    - { character: Takemichi Hanagaki, voice: Yuki Shin }
+    - { character: Manjirou Sano, voice: Yu Hayashi }
+    - { character: Hinata Tachibana, voice: Azumi Waki }
+  soundtrack:
+    - { type: opening, title: Cry Baby, artist: Official HIGE DANdism }
+    - { type: ending, title: Koko de Iki wo Shite, artist: eill }
+
 - id: 42310
   title: "Cyberpunk: Edgerunners"
   titlePt: "Cyberpunk: Mercenários"
@@ -22,6 +73,79 @@
   soundtrack:
     - { type: opening, title: This Fffire, artist: Franz Ferdinand }
     - { type: ending, title: Let You Down, artist: Dawid Podsiadło }
+
+- id: 42361
+  title: "Ijiranaide, Nagatoro-san"
+  titlePt: "Não Mexa Comigo, Nagatoro"
+  aliases: ["Don't Toy with Me, Miss Nagatoro"]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: spring
+  year: 2021
+  studios: [Telecom Animation Film]
+  source: manga
+  genres: [comedy, romance, school]
+  sequel: 50197
+  score: 7.2
+  synopsis: >-
+    Um veterano retraído só queria desenhar em paz, mas a caloura Nagatoro vê seu mangá na biblioteca e zomba dele
+    até fazê-lo chorar. Ela passa a aparecer todo dia na sala de artes com uma provocação nova. Aos poucos, o Senpai
+    sai da concha e repara que ela não deixa mais ninguém implicar com ele.
+  cast:
+    - { character: Hayase Nagatoro, voice: Sumire Uesaka }
+    - { character: Senpai, voice: Daiki Yamashita }
+    - { character: Gamo, voice: Mikako Komatsu }
+  soundtrack:
+    - { type: opening, title: Easy Love, artist: Sumire Uesaka }
+
+- id: 42897
+  title: Horimiya
+  format: tv
+  episodes: 13
+  duration: 23
+  season: winter
+  year: 2021
+  studios: [CloverWorks]
+  source: manga
+  genres: [comedy, romance, school, shounen]
+  score: 8.2
+  synopsis: >-
+    Na escola, Kyouko Hori é a garota popular e Izumi Miyamura, o esquisito calado. Fora dela, Hori passa as tardes
+    cuidando da casa e do irmãozinho, e Miyamura anda de piercings e tatuagens. Um encontro casual expõe os dois
+    lados, e o segredo dividido vira visita diária, amizade e algo mais.
+  cast:
+    - { character: Kyouko Hori, voice: Haruka Tomatsu }
+    - { character: Izumi Miyamura, voice: Koki Uchiyama }
+    - { character: Tooru Ishikawa, voice: Seiichiro Yamashita }
+  soundtrack:
+    - { type: opening, title: Iro Kousui, artist: Yoh Kamiyama }
+    - { type: ending, title: Yakusoku, artist: Friends }
+
+- id: 42923
+  title: "SK∞"
+  titlePt: SK8 the Infinity
+  aliases: [SK8]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: winter
+  year: 2021
+  studios: [Bones]
+  source: original
+  genres: [comedy, sports]
+  score: 8.0
+  synopsis: >-
+    Em Okinawa, Reki vive para o skate e para a S, uma corrida clandestina e sem regras numa mina abandonada. Ele
+    leva até lá Langa, aluno recém-chegado do Canadá que nunca subiu numa prancha com rodas, mas fez snowboard a
+    vida toda. O talento do novato chama a atenção dos veteranos e do temido Adam.
+  cast:
+    - { character: Reki Kyan, voice: Tasuku Hatanaka }
+    - { character: Langa Hasegawa, voice: Chiaki Kobayashi }
+    - { character: Adam, voice: Takehito Koyasu, villain: true }
+  soundtrack:
+    - { type: opening, title: Paradise, artist: Rude-α }
+    - { type: ending, title: Infinity, artist: Yuuri }
 
 - id: 42938
   title: "Fruits Basket: The Final"

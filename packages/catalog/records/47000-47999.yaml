@@ -1,3 +1,29 @@
+- id: 47194
+  title: Summertime Render
+  titlePt: A Ilha das Sombras
+  aliases: [Summer Time Rendering]
+  format: tv
+  episodes: 25
+  duration: 23
+  season: spring
+  year: 2022
+  studios: [OLM]
+  source: manga
+  genres: [mystery, supernatural, suspense, shounen]
+  score: 8.5
+  synopsis: >-
+    Shinpei Ajiro volta à ilha de Hitogashima para o enterro de Ushio, com quem foi criado, e ouve que o afogamento
+    talvez não tenha sido acidente. Os moradores falam de sombras que copiam uma pessoa antes de matá-la. Ao
+    investigar com Mio, ele é assassinado e acorda de novo na balsa, no dia da chegada.
+  cast:
+    - { character: Shinpei Ajiro, voice: Natsuki Hanae }
+    - { character: Ushio Kofune, voice: Anna Nagase }
+    - { character: Mio Kofune, voice: Saho Shirasu }
+    - { character: Hizuru Minakata, voice: Yoko Hikasa }
+  soundtrack:
+    - { type: opening, title: Hoshi ga Oyogu, artist: Macaroni Empitsu }
+    - { type: ending, title: Kaika, artist: cadode }
+
 - id: 47778
   title: "Kimetsu no Yaiba: Yuukaku-hen"
   titlePt: "Demon Slayer: Arco do Distrito do Entretenimento"
@@ -25,6 +51,30 @@
   soundtrack:
     - { type: opening, title: Zankyou Sanka, artist: Aimer }
     - { type: ending, title: Asa ga Kuru, artist: Aimer }
+
+- id: 47790
+  title: "Sekai Saikou no Ansatsusha, Isekai Kizoku ni Tensei suru"
+  aliases: [The World's Finest Assassin]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: fall
+  year: 2021
+  studios: [Silver Link., Studio Palette]
+  source: light-novel
+  genres: [action, fantasy, isekai]
+  score: 7.3
+  synopsis: >-
+    Descartado pela organização a que serviu a vida toda, o melhor assassino do mundo recebe de uma deusa outra
+    chance e um alvo: o Herói que um dia destruirá o mundo. Ele renasce como Lugh Tuatha Dé, herdeiro de nobres
+    matadores, e une técnica moderna à magia que aprende com Dia, decidido a viver por si mesmo.
+  cast:
+    - { character: Lugh Tuatha Dé, voice: Kenji Akabane }
+    - { character: Dia Viekone, voice: Reina Ueda }
+    - { character: Tarte, voice: Yuki Takada }
+  soundtrack:
+    - { type: opening, title: Dark seeks light, artist: Yui Ninomiya }
+    - { type: ending, title: A Promise, artist: Aira Yuuki }
 
 - id: 47917
   title: Bocchi the Rock!

@@ -76,6 +76,31 @@
     - { type: opening, title: Mixed Nuts, artist: Official HIGE DANdism }
     - { type: ending, title: Kigeki, artist: Gen Hoshino }
 
+- id: 50346
+  title: Yofukashi no Uta
+  titlePt: Call of the Night
+  format: tv
+  episodes: 13
+  duration: 22
+  season: summer
+  year: 2022
+  studios: [LIDENFILMS]
+  source: manga
+  genres: [romance, supernatural, shounen]
+  sequel: 58390
+  score: 8.0
+  synopsis: >-
+    Sem sono e sem vontade de ir à escola, Kou Yamori sai escondido de madrugada e descobre uma cidade só sua.
+    Nazuna Nanakusa, a vampira que o leva para passear, parece ter a vida que ele quer. Para ser transformado,
+    porém, é preciso estar apaixonado por quem morde, e Kou nem sabe o que é gostar de alguém.
+  cast:
+    - { character: Kou Yamori, voice: Gen Sato }
+    - { character: Nazuna Nanakusa, voice: Sora Amamiya }
+    - { character: Akira Asai, voice: Yumiri Hanamori }
+  soundtrack:
+    - { type: opening, title: Daten, artist: Creepy Nuts }
+    - { type: ending, title: Yofukashi no Uta, artist: Creepy Nuts }
+
 - id: 50399
   title: Tian Guan Cifu Er
   aliases: [Heaven Official's Blessing Season 2, TGCF 2]
@@ -92,3 +117,76 @@
     Um pedido de socorro de um oficial celestial leva Xie Lian, o deus mais azarado dos céus, a se infiltrar na
     Cidade Fantasma. O lugar pertence a Hua Cheng, o temido rei dos fantasmas que ele conheceu como San Lang. A
     missão abala a confiança entre os dois e desenterra um episódio sangrento do passado de Xie Lian.
+
+- id: 50602
+  title: Spy x Family Part 2
+  format: tv
+  episodes: 13
+  duration: 24
+  season: fall
+  year: 2022
+  studios: [Wit Studio, CloverWorks]
+  source: manga
+  genres: [action, comedy, shounen]
+  prequel: 50265
+  sequel: 53887
+  score: 8.2
+  synopsis: >-
+    Anya ganhou sua primeira estrela e quer um cachorro de prêmio. Na busca, esbarra num cão enorme que enxerga o
+    futuro e está nas mãos de terroristas. Loid segue tentando chegar a Donovan Desmond, Yor se esforça para parecer
+    uma esposa normal, e cada Forger continua escondendo dos outros quem é.
+  cast:
+    - { character: Loid Forger, voice: Takuya Eguchi }
+    - { character: Anya Forger, voice: Atsumi Tanezaki }
+    - { character: Yor Forger, voice: Saori Hayami }
+  soundtrack:
+    - { type: opening, title: Souvenir, artist: Bump of Chicken }
+    - { type: ending, title: Shikisai, artist: yama }
+
+- id: 50631
+  title: "Komi-san wa, Comyushou desu. 2nd Season"
+  titlePt: Komi Can't Communicate 2
+  format: tv
+  episodes: 12
+  duration: 23
+  season: spring
+  year: 2022
+  studios: [OLM]
+  source: manga
+  genres: [comedy, romance, school, shounen]
+  prequel: 48926
+  score: 8.0
+  synopsis: >-
+    O inverno chega e o caderno de amigos de Komi já tem algumas páginas. Tadano conhece Katai, um grandalhão com
+    cara de delinquente que sofre da mesma timidez que ela. Entre o Natal, a excursão da escola e o Dia dos
+    Namorados, Komi arrisca novas palavras e começa a notar o que sente por seu primeiro amigo.
+  cast:
+    - { character: Shouko Komi, voice: Aoi Koga }
+    - { character: Hitohito Tadano, voice: Gakuto Kajiwara }
+    - { character: Najimi Osana, voice: Rie Murakawa }
+  soundtrack:
+    - { type: opening, title: Ao 100 Iro, artist: Miku Ito }
+    - { type: ending, title: Koshaberi Biyori, artist: FantasticYouth }
+
+- id: 50709
+  title: Lycoris Recoil
+  format: tv
+  episodes: 13
+  duration: 24
+  season: summer
+  year: 2022
+  studios: [A-1 Pictures]
+  source: original
+  genres: [action, comedy]
+  score: 8.1
+  synopsis: >-
+    A paz do Japão é mantida em segredo pelas Lycoris, órfãs de uniforme escolar que eliminam criminosos. Punida por
+    desobedecer a uma ordem, Takina Inoue é mandada para o café LycoReco, onde vira parceira de Chisato Nishikigi, a
+    melhor agente de todas, que desvia de balas, ajuda a vizinhança e se recusa a matar.
+  cast:
+    - { character: Chisato Nishikigi, voice: Chika Anzai }
+    - { character: Takina Inoue, voice: Shion Wakayama }
+    - { character: Majima, voice: Yoshitsugu Matsuoka, villain: true }
+  soundtrack:
+    - { type: opening, title: ALIVE, artist: ClariS }
+    - { type: ending, title: Hana no Tou, artist: Sayuri }

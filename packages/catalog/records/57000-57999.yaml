@@ -1,3 +1,29 @@
+- id: 57334
+  title: Dandadan
+  titlePt: DAN DA DAN
+  format: tv
+  episodes: 12
+  duration: 23
+  season: fall
+  year: 2024
+  studios: [Science SARU]
+  source: manga
+  genres: [action, comedy, supernatural, shounen]
+  sequel: 60543
+  score: 8.4
+  synopsis: >-
+    Momo Ayase acredita em fantasmas e ri de alienígenas; o colega que ela apelida de Okarun pensa o contrário. Para
+    tirar a teima, cada um visita o lugar indicado pelo outro, e os dois têm razão. Ela volta com poderes psíquicos;
+    ele, amaldiçoado pela Velha Turbo e precisando muito recuperar o que ela levou.
+  cast:
+    - { character: Momo Ayase, voice: Shion Wakayama }
+    - { character: Okarun, voice: Natsuki Hanae }
+    - { character: Seiko Ayase, voice: Nana Mizuki }
+    - { character: Velha Turbo, voice: Mayumi Tanaka }
+  soundtrack:
+    - { type: opening, title: Otonoke, artist: Creepy Nuts }
+    - { type: ending, title: TAIDADA, artist: ZUTOMAYO }
+
 - id: 57555
   title: "Chainsaw Man Movie: Reze-hen"
   titlePt: "Chainsaw Man - O Filme: Arco da Reze"

@@ -1,3 +1,26 @@
+- id: 59062
+  title: Gachiakuta
+  format: tv
+  episodes: 24
+  duration: 23
+  season: summer
+  year: 2025
+  studios: [Bones Film]
+  source: manga
+  genres: [action, fantasy, shounen]
+  score: 8.2
+  synopsis: >-
+    Rudo vive na favela de uma cidade flutuante, consertando o que os ricos jogam fora. Acusado de matar o pai
+    adotivo, é atirado ao Abismo junto com o lixo. Lá embaixo há monstros feitos de entulho e gente como Enjin, dos
+    Zeladores, que tira poder de objetos queridos. Rudo jura voltar para se vingar.
+  cast:
+    - { character: Rudo, voice: Aoi Ichikawa }
+    - { character: Enjin, voice: Katsuyuki Konishi }
+    - { character: Zanka, voice: Yoshitsugu Matsuoka }
+  soundtrack:
+    - { type: opening, title: HUGs, artist: Paledusk }
+    - { type: ending, title: Tomoshibi, artist: DUSTCELL }
+
 - id: 59192
   title: "Kimetsu no Yaiba Movie 1: Mugenjou-hen - Akaza Sairai"
   titlePt: "Demon Slayer: Kimetsu no Yaiba - Castelo Infinito"

@@ -89,3 +89,28 @@
   soundtrack:
     - { type: opening, title: Happy Lucky Chappy, artist: ano }
     - { type: ending, title: Glass no Sen, artist: Tele }
+
+- id: 60543
+  title: Dandadan 2nd Season
+  titlePt: DAN DA DAN 2
+  format: tv
+  episodes: 12
+  duration: 23
+  season: summer
+  year: 2025
+  studios: [Science SARU]
+  source: manga
+  genres: [action, comedy, supernatural, shounen]
+  prequel: 57334
+  score: 8.4
+  synopsis: >-
+    Momo e Okarun estão numa cidade de águas termais para investigar a casa assombrada de Jiji, amigo de infância
+    dela. A família Kito, dona do imóvel, guarda um costume sinistro ligado à lenda de uma grande serpente. Debaixo
+    do assoalho espera também o Olho Maligno, um espírito com séculos de rancor.
+  cast:
+    - { character: Momo Ayase, voice: Shion Wakayama }
+    - { character: Okarun, voice: Natsuki Hanae }
+    - { character: Jiji, voice: Kaito Ishikawa }
+  soundtrack:
+    - { type: opening, title: Kakumei Douchuu, artist: AiNA THE END }
+    - { type: ending, title: Douka Shiteru, artist: WurtS }
