@@ -71,7 +71,7 @@ async function checkCodegen(platform: string): Promise<void> {
     cwd: APP,
     preferLocal: true,
   });
-  assert.ok(globSync(join(output, '**/*GoogleMobileAds*')).length > 0, `codegen wrote no module for ${platform}`);
+  assert.ok(globSync(join(output, '**/*Notifee*')).length > 0, `codegen wrote no module for ${platform}`);
 }
 
 async function compileBundle(platform: string): Promise<void> {

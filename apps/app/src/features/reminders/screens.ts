@@ -10,7 +10,7 @@ export const reminderScreens: ScreenDefinition[] = [
   {
     name: 'Calendar',
     path: 'meu-calendario',
-    title: 'Calendário',
+    title: 'Episódios no calendário',
     access: 'member',
     load: async () => (await import('./screens/calendar-screen')).CalendarScreen,
   },

@@ -21,7 +21,7 @@ async function loadFonts(): Promise<Font[]> {
 
 const box = (style: object, children?: unknown): object => ({
   type: 'div',
-  props: { style: { display: 'flex', ...style }, children },
+  props: { style: { display: 'flex', boxSizing: 'border-box', ...style }, children },
 });
 
 /** Only our own media is drawn. A catalog cover would have to be fetched, so those items get their generated colours. */

@@ -14,11 +14,13 @@ const OWN_BANNERS = [
 
 const useStyles = makeStyles((colors) => ({
   slot: {
-    height: BANNER_HEIGHT + 22,
+    height: BANNER_HEIGHT + 24,
     paddingTop: 4,
     paddingHorizontal: GUTTER,
     overflow: 'hidden',
     backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderColor: colors.border,
   },
   banner: { height: BANNER_HEIGHT, justifyContent: 'center' },
 }));
