@@ -26,6 +26,11 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
     await runCommand(args);
   },
 
+  async demo() {
+    await buildAll();
+    await (await import('./demo.ts')).runDemo(SERVER_ENTRY);
+  },
+
   async dev() {
     await buildStale('catalog', 'server');
     await Promise.all([
@@ -47,6 +52,7 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
     await run('jest', ['--forceExit', '--config', 'apps/app/jest.android.config.js']);
     await run('vitest', ['run', '--project', 'postgres']);
     await run('playwright', ['test'], { cwd: 'e2e' });
+    await run('node', ['scripts/check-package.ts']);
     await run('node', ['scripts/check-native.ts']);
   },
 

@@ -9,9 +9,7 @@ import which from 'which';
 import { createS3Storage } from './s3.ts';
 
 // With PostgreSQL's half of the suite, since both are for a community of several machines.
-const weed = process.env.TEST_POSTGRES_URL && which.sync('weed', { nothrow: true });
-
-test.runIf(weed)(
+test.runIf(process.env.TEST_POSTGRES_URL)(
   'media round-trip through SeaweedFS, which refuses a wrong key',
   async () => {
     const folder = mkdtempSync(join(tmpdir(), 'anime-s3-'));
@@ -21,7 +19,7 @@ test.runIf(weed)(
     const options = Object.entries(ports).map(([name, port]) => `-${name}=${port}`);
     const access = { accessKeyId: 'key', secretAccessKey: 'secret', region: 'us-east-1' };
     const store = spawn(
-      weed as string,
+      which.sync('weed'),
       [
         'server',
         '-s3',
