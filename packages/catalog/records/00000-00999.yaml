@@ -23,6 +23,24 @@
     - { type: opening, title: Tank!, artist: The Seatbelts }
     - { type: ending, title: The Real Folk Blues, artist: The Seatbelts feat. Mai Yamane }
 
+- id: 5
+  title: "Cowboy Bebop: Tengoku no Tobira"
+  titlePt: "Cowboy Bebop: O Filme"
+  aliases: [Knockin' on Heaven's Door]
+  format: movie
+  episodes: 1
+  duration: 115
+  season: summer
+  year: 2001
+  studios: [Bones]
+  source: original
+  genres: [action, sci-fi]
+  score: 8.4
+  synopsis: >-
+    Às vésperas do Halloween, um caminhão-tanque explode em Marte e espalha uma doença que ninguém identifica. A
+    recompensa recorde põe Spike, Jet, Faye e Ed atrás do culpado, cada um por seu lado. As pistas levam a um
+    laboratório farmacêutico e a Vincent, ex-soldado dado como morto há anos.
+
 - id: 6
   title: Trigun
   format: tv
@@ -314,6 +332,56 @@
   soundtrack:
     - { type: ending, title: Kaneda, artist: Geinoh Yamashirogumi }
 
+- id: 57
+  title: Beck
+  aliases: ["Beck: Mongolian Chop Squad"]
+  format: tv
+  episodes: 26
+  duration: 24
+  season: fall
+  year: 2004
+  studios: [Madhouse]
+  source: manga
+  genres: [drama, music, slice-of-life, shounen]
+  score: 8.3
+  synopsis: >-
+    Aos 14 anos, Koyuki acha a própria vida um tédio, até salvar um cachorro esquisito e conhecer o dono, o
+    guitarrista Ryusuke. Ele descobre o rock, trabalha para pagar as aulas de guitarra e acaba entrando na banda do
+    amigo. Entre ensaios e shows quase vazios, é Maho quem repara na voz que ele tem.
+
+- id: 59
+  title: Chobits
+  format: tv
+  episodes: 26
+  duration: 24
+  season: spring
+  year: 2002
+  studios: [Madhouse]
+  source: manga
+  genres: [comedy, drama, romance, sci-fi, seinen]
+  score: 7.4
+  synopsis: >-
+    Vindo da roça para fazer cursinho em Tóquio, Hideki não tem como comprar uma persocom, computador com forma
+    humana. Por sorte acha uma no lixo, mas ela só sabe dizer "Chi". Enquanto lhe ensina tudo do zero, ele ouve
+    falar de uma série lendária de máquinas capazes de ter sentimentos.
+
+- id: 66
+  title: Azumanga Daiou The Animation
+  aliases: [Azumanga Daioh]
+  format: tv
+  episodes: 26
+  duration: 24
+  season: spring
+  year: 2002
+  studios: [J.C.Staff]
+  source: manga
+  genres: [comedy, school, slice-of-life]
+  score: 8.1
+  synopsis: >-
+    Chiyo tem dez anos e pulou direto para o ensino médio, onde divide a sala com a avoada Osaka, a elétrica Tomo e
+    Sakaki, que ama gatos e vive levando mordida. A professora Yukari consegue ser menos madura que todas. Em
+    esquetes curtas, passam três anos de provas, gincanas e férias na praia.
+
 - id: 71
   title: Full Metal Panic!
   aliases: [FMP]
@@ -341,6 +409,24 @@
   soundtrack:
     - { type: opening, title: Tomorrow, artist: Mikuni Shimokawa }
     - { type: ending, title: Karenai Hana, artist: Mikuni Shimokawa }
+
+- id: 90
+  title: Shin Kidou Senki Gundam Wing
+  titlePt: Gundam Wing
+  aliases: [Mobile Suit Gundam Wing]
+  format: tv
+  episodes: 49
+  duration: 24
+  season: spring
+  year: 1995
+  studios: [Sunrise]
+  source: original
+  genres: [action, drama, sci-fi, mecha, military]
+  score: 7.7
+  synopsis: >-
+    Oprimidas pela Aliança da Terra, as colônias espaciais enviam cinco adolescentes, cada um com um Gundam, para
+    atacar a organização OZ. Heero Yuy cai no mar e tem o rosto visto por Relena, filha de um diplomata. Sem se
+    conhecerem, os pilotos se veem usados nas manobras políticas de Treize e Zechs.
 
 - id: 120
   title: Fruits Basket
@@ -437,13 +523,15 @@
   genres: [action, adventure, comedy, supernatural, shounen]
   score: 7.8
   synopsis: >-
-    Cortando caminho pelo cemitério, Manta conhece Yoh Asakura, um garoto sossegado que conversa com fantasmas e
-    empresta o corpo a eles. Unido ao samurai Amidamaru e treinado sem dó pela noiva Anna, Yoh se prepara para o
-    torneio que, a cada quinhentos anos, escolhe o Rei Xamã. Ele só quer uma vida tranquila.
+    Cortando caminho pelo cemitério, Manta conhece Yoh Asakura, um garoto sossegado que conversa com fantasmas. Yoh
+    é xamã e se alia ao espírito do samurai Amidamaru para disputar o torneio que, a cada 500 anos, escolhe o Rei
+    Xamã. Ele só quer uma vida mansa, mas a noiva Anna não o deixa faltar a um treino.
   cast:
     - { character: Yoh Asakura, voice: Yuko Sato }
-    - { character: Anna Kyouyama, voice: Megumi Hayashibara }
+    - { character: Anna Kyoyama, voice: Megumi Hayashibara }
     - { character: Amidamaru, voice: Katsuyuki Konishi }
+    - { character: Ren Tao, voice: Romi Park }
+    - { character: Hao, voice: Minami Takayama, villain: true }
   soundtrack:
     - { type: opening, title: Over Soul, artist: Megumi Hayashibara }
     - { type: ending, title: Trust You, artist: Megumi Hayashibara }
@@ -473,6 +561,91 @@
   soundtrack:
     - { type: ending, title: Mononoke Hime, artist: Yoshikazu Mera }
 
+- id: 170
+  title: Slam Dunk
+  format: tv
+  episodes: 101
+  duration: 23
+  season: fall
+  year: 1993
+  studios: [Toei Animation]
+  source: manga
+  genres: [sports, comedy, school, shounen]
+  score: 8.5
+  synopsis: >-
+    Depois de levar cinquenta foras, o encrenqueiro Hanamichi Sakuragi entra no time de basquete do Shohoku só para
+    impressionar Haruko. Ele não sabe as regras, irrita o capitão Akagi e morre de ciúme do astro Rukawa. De rebote
+    em rebote, o autoproclamado gênio toma gosto pelo jogo e pela briga por uma vaga no nacional.
+
+- id: 182
+  title: Tenkuu no Escaflowne
+  aliases: [The Vision of Escaflowne]
+  format: tv
+  episodes: 26
+  duration: 24
+  season: spring
+  year: 1996
+  studios: [Sunrise]
+  source: original
+  genres: [adventure, fantasy, romance, mecha, isekai]
+  score: 7.7
+  synopsis: >-
+    Hitomi, corredora que lê tarô para as amigas, vê um rapaz enfrentar um dragão na pista da escola e é levada com
+    ele para Gaea. O jovem é Van, rei de um país atacado pelo império Zaibach. As visões da garota passam a guiá-lo
+    na guerra, travada a bordo da armadura gigante Escaflowne.
+
+- id: 185
+  title: Initial D First Stage
+  aliases: [Initial D]
+  format: tv
+  episodes: 26
+  duration: 25
+  season: spring
+  year: 1998
+  studios: [Gallop, Studio Comet]
+  source: manga
+  genres: [action, drama, sports, seinen]
+  sequel: 186
+  score: 8.4
+  synopsis: >-
+    Há cinco anos, Takumi Fujiwara desce o monte Akina de madrugada entregando o tofu do pai num velho Toyota AE86.
+    Ele nem gosta de carros, mas virou um mestre do drift sem perceber. Quando ultrapassa um piloto dos RedSuns,
+    corredores de toda a região aparecem para desafiá-lo.
+
+- id: 186
+  title: Initial D Second Stage
+  format: tv
+  episodes: 13
+  duration: 25
+  season: fall
+  year: 1999
+  studios: [Pastel]
+  source: manga
+  genres: [action, drama, sports, seinen]
+  prequel: 185
+  sequel: 187
+  score: 8.1
+  synopsis: >-
+    A equipe Emperor chega a Gunma com seus Lancer Evolution de tração integral e vai derrubando os corredores
+    locais. Takumi vira o próximo alvo justo quando anda abalado por causa de Natsuki. Diante de Kyoichi Sudo, ele
+    começa a sentir que talento pode não bastar para um carro tão antigo.
+
+- id: 189
+  title: Love Hina
+  format: tv
+  episodes: 24
+  duration: 23
+  season: spring
+  year: 2000
+  studios: [Xebec]
+  source: manga
+  genres: [comedy, ecchi, romance, shounen]
+  score: 7.1
+  synopsis: >-
+    Keitaro Urashima já levou bomba duas vezes no vestibular da Universidade de Tóquio, mas insiste por causa de uma
+    promessa feita a uma menina na infância. Sem ter onde morar, vira gerente da pensão da avó, hoje um dormitório
+    feminino. As moradoras o recebem mal, a começar pela estudiosa e explosiva Naru.
+
 - id: 199
   title: Sen to Chihiro no Kamikakushi
   titlePt: A Viagem de Chihiro
@@ -497,6 +670,22 @@
     - { character: Kamaji, voice: Bunta Sugawara }
   soundtrack:
     - { type: ending, title: Itsumo Nando demo, artist: Yumi Kimura }
+
+- id: 202
+  title: Wolf's Rain
+  format: tv
+  episodes: 26
+  duration: 23
+  season: winter
+  year: 2003
+  studios: [Bones]
+  source: original
+  genres: [action, adventure, drama, fantasy, sci-fi]
+  score: 7.8
+  synopsis: >-
+    Dados como extintos há duzentos anos, os lobos sobrevivem disfarçados de gente em cidades decadentes. Kiba segue
+    o perfume da flor lunar e reúne Tsume, Hige e Toboe na busca pelo Paraíso. A guia é Cheza, garota criada em
+    laboratório e cobiçada pelo nobre Darcia, que tem seus motivos para chegar lá.
 
 - id: 205
   title: Samurai Champloo
@@ -535,9 +724,9 @@
   genres: [action, comedy, romance, martial-arts, shounen]
   score: 7.8
   synopsis: >-
-    Treinando na China, Ranma Saotome caiu numa fonte amaldiçoada e agora vira garota ao contato com água fria; seu
-    pai vira panda. É assim que os dois chegam ao dojo Tendo, onde Ranma foi prometido a Akane, que não quer saber
-    de rapazes. Rivais e pretendentes das duas formas dele não param de aparecer.
+    Por ter caído numa fonte amaldiçoada na China, Ranma Saotome vira garota com água fria, e seu pai vira panda. Os
+    dois se hospedam no dojo dos Tendo, onde o rapaz descobre que está noivo da geniosa Akane. Nenhum deles aceita o
+    arranjo, e a fila de rivais e pretendentes transforma tudo em duelo.
   cast:
     - { character: Ranma Saotome, voice: Kappei Yamaguchi }
     - { character: Akane Tendo, voice: Noriko Hidaka }
@@ -649,9 +838,28 @@
   soundtrack:
     - { type: ending, title: Ride on Shooting Star, artist: the pillows }
 
+- id: 228
+  title: Jigoku Shoujo
+  aliases: [Hell Girl]
+  format: tv
+  episodes: 26
+  duration: 25
+  season: fall
+  year: 2005
+  studios: [Studio Deen]
+  source: original
+  genres: [horror, mystery, supernatural, psychological]
+  sequel: 1594
+  score: 7.6
+  synopsis: >-
+    Dizem que existe um site, acessível só à meia-noite, onde se pode digitar o nome de quem se odeia. Ai Enma
+    aparece com um boneco de palha: basta puxar o fio para mandar a pessoa ao inferno, ao preço de ir também depois
+    da morte. O jornalista Hajime e a filha Tsugumi tentam impedir os pactos.
+
 - id: 232
   title: Cardcaptor Sakura
   titlePt: Sakura Card Captors
+  aliases: [CCS]
   format: tv
   episodes: 70
   duration: 25
@@ -660,21 +868,39 @@
   studios: [Madhouse]
   source: manga
   genres: [adventure, comedy, romance, magical-girl, shoujo]
-  sequel: 35320
   score: 8.2
   synopsis: >-
-    Sakura Kinomoto abre um livro no porão de casa e espalha pela cidade as Cartas Clow, cada uma com um poder e um
-    temperamento. O guardião Kero a nomeia caçadora e exige que recolha todas. A amiga Tomoyo filma as capturas e
-    costura as roupas, e o aluno novo Syaoran Li chega decidido a ficar com as cartas.
+    Ao abrir um livro no porão de casa, Sakura Kinomoto espalha pela cidade as Cartas Clow, cada uma com poder e
+    vontade próprios. O guardião Kero a encarrega de capturá-las de volta. Ela sai à caça com as roupas feitas pela
+    amiga Tomoyo e ganha um rival, Shaoran Li, que veio de Hong Kong com o mesmo objetivo.
   cast:
     - { character: Sakura Kinomoto, voice: Sakura Tange, voicePt: Marli Bortoletto }
     - { character: Kero, voice: Aya Hisakawa }
     - { character: Tomoyo Daidouji, voice: Junko Iwao }
-    - { character: Syaoran Li, voice: Motoko Kumai }
+    - { character: Shaoran Li, voice: Motoko Kumai }
+    - { character: Yukito Tsukishiro, voice: Megumi Ogata }
   soundtrack:
     - { type: opening, title: Catch You Catch Me, artist: Gumi }
     - { type: opening, title: Platinum, artist: Maaya Sakamoto }
     - { type: ending, title: Groovy!, artist: Kohmi Hirose }
+
+- id: 235
+  title: Meitantei Conan
+  titlePt: Detetive Conan
+  aliases: [Detective Conan, Case Closed]
+  format: tv
+  status: airing
+  duration: 24
+  season: winter
+  year: 1996
+  studios: [TMS Entertainment]
+  source: manga
+  genres: [adventure, comedy, mystery, shounen]
+  score: 8.2
+  synopsis: >-
+    Envenenado por homens de preto, o detetive colegial Shinichi Kudo acorda no corpo de uma criança. Com o nome de
+    Conan Edogawa, vai morar com a amiga Ran e o pai dela, o investigador fracassado Kogoro Mouri. Ele resolve os
+    crimes e deixa a fama para Kogoro, à espera de uma pista da organização que o encolheu.
 
 - id: 245
   title: Great Teacher Onizuka
@@ -731,6 +957,23 @@
     - { type: ending, title: Fukai Mori, artist: Do As Infinity }
     - { type: ending, title: Dearest, artist: Ayumi Hamasaki }
 
+- id: 250
+  title: Konjiki no Gash Bell!!
+  titlePt: Zatch Bell!
+  format: tv
+  episodes: 150
+  duration: 23
+  season: spring
+  year: 2003
+  studios: [Toei Animation]
+  source: manga
+  genres: [action, adventure, comedy, supernatural, shounen]
+  score: 7.6
+  synopsis: >-
+    Inteligente demais para ter amigos, Kiyo recebe do pai um presente estranho: Zatch, um menino sem memória que
+    solta raios quando alguém lê seu livro vermelho. Ele é um dos cem mamodos enviados à Terra para disputar o trono
+    de seu mundo. Ao ver a crueldade dos rivais, decide que será um rei bondoso.
+
 - id: 263
   title: Hajime no Ippo
   aliases: [Fighting Spirit]
@@ -757,6 +1000,22 @@
     - { type: opening, title: Under Star, artist: Shocking Lemon }
     - { type: opening, title: Inner Light, artist: Shocking Lemon }
     - { type: ending, title: Yuuzora no Kamihikouki, artist: Naoya Mori }
+
+- id: 268
+  title: Golden Boy
+  format: ova
+  episodes: 6
+  duration: 29
+  season: fall
+  year: 1995
+  studios: [APPP]
+  source: manga
+  genres: [adventure, comedy, ecchi, seinen]
+  score: 8.0
+  synopsis: >-
+    Kintaro Oe largou o curso de direito às portas da formatura e roda o Japão de bicicleta, aprendendo com cada
+    bico que arruma. De programador a instrutor de natação, sempre dá com uma mulher que o toma por um tarado
+    inútil. Anotando tudo no caderninho, ele acaba resolvendo o que ninguém conseguia.
 
 - id: 269
   title: Bleach
@@ -809,6 +1068,57 @@
   soundtrack:
     - { type: opening, title: Logos Naki World, artist: Yasushi Ishii }
     - { type: ending, title: Shine, artist: Mr. Big }
+
+- id: 288
+  title: Bakuten Shoot Beyblade
+  titlePt: Beyblade
+  format: tv
+  episodes: 51
+  duration: 23
+  season: winter
+  year: 2001
+  studios: [Madhouse]
+  source: manga
+  genres: [action, adventure, sports, kids]
+  sequel: 1669
+  score: 6.8
+  synopsis: >-
+    Tyson só pensa em batalhas de pião, e o seu ganha força quando passa a abrigar Dragoon, a fera-bit guardada pela
+    família. No torneio nacional, ele mede forças com Max, Ray e o arrogante Kai. Os quatro acabam na mesma equipe
+    e, com as análises de Kenny, viajam para disputar o campeonato mundial.
+
+- id: 323
+  title: Mousou Dairinin
+  aliases: [Paranoia Agent]
+  format: tv
+  episodes: 13
+  duration: 24
+  season: winter
+  year: 2004
+  studios: [Madhouse]
+  source: original
+  genres: [avant-garde, drama, mystery, suspense, psychological]
+  score: 7.7
+  synopsis: >-
+    Pressionada a repetir o sucesso de sua mascote, a designer Tsukiko Sagi diz ter sido atacada por um garoto de
+    patins com um taco dourado. Os detetives Ikari e Maniwa duvidam, até surgirem novas vítimas. Todas estavam num
+    beco sem saída, e todas parecem aliviadas depois do golpe.
+
+- id: 329
+  title: Planetes
+  format: tv
+  episodes: 26
+  duration: 25
+  season: fall
+  year: 2003
+  studios: [Sunrise]
+  source: manga
+  genres: [drama, romance, sci-fi, seinen]
+  score: 8.3
+  synopsis: >-
+    Em 2075, um parafuso solto em órbita basta para derrubar uma nave, e alguém precisa recolher o lixo. A idealista
+    Ai Tanabe é designada para o setor de detritos, o mais desprezado da empresa. Seu instrutor, Hachimaki, resmunga
+    o dia todo e sonha com uma nave própria que o salário jamais pagaria.
 
 - id: 339
   title: Serial Experiments Lain
@@ -892,6 +1202,39 @@
     - { type: opening, title: Disillusion, artist: Sachi Tainaka }
     - { type: ending, title: Anata ga Ita Mori, artist: Jyukai }
 
+- id: 384
+  title: Gantz
+  format: tv
+  episodes: 13
+  duration: 22
+  season: spring
+  year: 2004
+  studios: [Gonzo]
+  source: manga
+  genres: [action, horror, sci-fi, psychological, seinen]
+  sequel: 395
+  score: 7.0
+  synopsis: >-
+    Atropelados pelo metrô ao socorrer um mendigo, Kei Kurono e Masaru Kato reaparecem num apartamento com outros
+    recém-mortos. Uma esfera negra distribui armas e trajes e manda o grupo caçar um alienígena. Ninguém explica as
+    regras, e logo fica claro que ali é possível morrer de novo.
+
+- id: 387
+  title: Haibane Renmei
+  format: tv
+  episodes: 13
+  duration: 24
+  season: fall
+  year: 2002
+  studios: [Radix]
+  source: manga
+  genres: [drama, fantasy, mystery, psychological]
+  score: 8.0
+  synopsis: >-
+    Uma garota sonha que está caindo e nasce de um casulo, sem lembrar quem foi. Chamada de Rakka, ganha auréola,
+    asas cinzentas e um lugar entre as haibane, numa cidade cujos muros ninguém pode cruzar. Sob os cuidados de
+    Reki, ela procura trabalho e tenta entender por que as duas foram parar ali.
+
 - id: 392
   title: "Yuu☆Yuu☆Hakusho"
   titlePt: Yu Yu Hakusho
@@ -918,6 +1261,60 @@
   soundtrack:
     - { type: opening, title: Hohoemi no Bakudan, artist: Matsuko Mawatari }
     - { type: ending, title: Homework ga Owaranai, artist: Matsuko Mawatari }
+
+- id: 395
+  title: Gantz 2nd Stage
+  titlePt: Gantz 2ª temporada
+  format: tv
+  episodes: 13
+  duration: 22
+  season: summer
+  year: 2004
+  studios: [Gonzo]
+  source: manga
+  genres: [action, horror, sci-fi, psychological, seinen]
+  prequel: 384
+  score: 7.0
+  synopsis: >-
+    A esfera negra convoca Kurono, Kato e Kishimoto outra vez, agora junto de novatos que não acreditam em nada do
+    que ouvem. O alvo está num templo budista cujas estátuas ganham vida. Kurono anda confiante demais no traje,
+    enquanto Kato só pensa em tirar todos dali e voltar para o irmão.
+
+- id: 416
+  title: Kurenai no Buta
+  titlePt: "Porco Rosso: O Último Herói Romântico"
+  aliases: [Porco Rosso]
+  format: movie
+  episodes: 1
+  duration: 93
+  season: summer
+  year: 1992
+  studios: [Studio Ghibli]
+  source: manga
+  genres: [adventure, comedy, drama, historical]
+  score: 8.0
+  synopsis: >-
+    Veterano da Primeira Guerra transformado em porco, Marco ganha a vida caçando piratas do ar no Adriático.
+    Abatido pelo americano Curtis, leva o hidroavião vermelho a Milão, onde a jovem Fio o reconstrói. Com a polícia
+    fascista em seu encalço, ele volta para a revanche e para perto de Gina, sua velha amiga.
+
+- id: 430
+  title: "Fullmetal Alchemist: The Conqueror of Shamballa"
+  titlePt: "Fullmetal Alchemist: O Conquistador de Shamballa"
+  format: movie
+  episodes: 1
+  duration: 105
+  season: summer
+  year: 2005
+  studios: [Bones]
+  source: manga
+  genres: [action, drama, fantasy, military, shounen]
+  prequel: 121
+  score: 7.5
+  synopsis: >-
+    Longe do irmão e sem poder usar alquimia, Edward Elric estuda foguetes na Munique de 1923. Ao proteger a vidente
+    Noah, ele cruza com a Sociedade Thule, que quer abrir um portal para a mítica Shamballa. Alphonse também procura
+    um caminho até ele, sem saber o risco que o reencontro traz.
 
 - id: 431
   title: Howl no Ugoku Shiro
@@ -948,24 +1345,27 @@
 - id: 435
   title: Magic Knight Rayearth
   titlePt: Guerreiras Mágicas de Rayearth
+  aliases: [Rayearth]
   format: tv
   episodes: 20
-  duration: 25
+  duration: 24
   season: fall
   year: 1994
   studios: [Tokyo Movie Shinsha]
   source: manga
-  genres: [adventure, drama, fantasy, isekai, magical-girl, mecha, shoujo]
+  genres: [adventure, fantasy, isekai, magical-girl, mecha, shoujo]
   sequel: 1563
   score: 7.5
   synopsis: >-
-    Três estudantes que nem se conhecem visitam a Torre de Tóquio quando um clarão as leva a Cefiro, mundo
-    sustentado pelas orações de uma princesa agora prisioneira. Lucy, Marine e Anne, como ficaram conhecidas no
-    Brasil, só poderão voltar depois de se tornarem Guerreiras Mágicas e despertarem os três gênios.
+    Numa excursão à Torre de Tóquio, Lucy, Marine e Anne são chamadas a Zefir, terra sustentada pelas orações da
+    princesa Esmeralda. Ela está em poder do sacerdote Zagar, e monstros se espalham por toda parte. Para voltar
+    para casa, as três desconhecidas terão de virar Guerreiras Mágicas e despertar os gênios lendários.
   cast:
-    - { character: Hikaru Shidou, voice: Hekiru Shiina }
-    - { character: Umi Ryuuzaki, voice: Konami Yoshida }
-    - { character: Fuu Hououji, voice: Hiroko Kasahara }
+    - { character: Lucy, voice: Hekiru Shiina }
+    - { character: Marine, voice: Konami Yoshida }
+    - { character: Anne, voice: Hiroko Kasahara }
+    - { character: Esmeralda, voice: Megumi Ogata }
+    - { character: Zagar, voice: Jurota Kosugi, villain: true }
   soundtrack:
     - { type: opening, title: Yuzurenai Negai, artist: Naomi Tamura }
 
@@ -992,6 +1392,25 @@
   soundtrack:
     - { type: ending, title: Season, artist: M-Voice }
 
+- id: 442
+  title: "Naruto Movie 1: Dai Katsugeki!! Yuki Hime Ninpouchou Dattebayo!"
+  titlePt: "Naruto, o Filme: O Confronto Ninja no País da Neve"
+  aliases: [Ninja Clash in the Land of Snow]
+  format: movie
+  episodes: 1
+  duration: 82
+  season: summer
+  year: 2004
+  studios: [Studio Pierrot]
+  source: manga
+  genres: [action, adventure, fantasy, shounen]
+  sequel: 936
+  score: 7.1
+  synopsis: >-
+    O Time 7 é contratado para escoltar Yukie Fujikaze, a atriz favorita de Naruto, até as filmagens no País da
+    Neve. Fora das telas, ela é amarga e faz de tudo para fugir da viagem. O ataque de ninjas com armaduras de
+    chakra revela que a estrela tem um passado naquela terra, e Kakashi sabe qual é.
+
 - id: 457
   title: Mushishi
   aliases: [Mushi-Shi]
@@ -1016,6 +1435,43 @@
   soundtrack:
     - { type: opening, title: The Sore Feet Song, artist: Ally Kerr }
 
+- id: 467
+  title: "Koukaku Kidoutai: Stand Alone Complex"
+  titlePt: "Ghost in the Shell: Stand Alone Complex"
+  aliases: [GitS SAC]
+  format: tv
+  episodes: 26
+  duration: 25
+  season: fall
+  year: 2002
+  studios: [Production I.G]
+  source: manga
+  genres: [action, mystery, sci-fi, seinen]
+  sequel: 801
+  score: 8.4
+  synopsis: >-
+    No Japão de 2030, os crimes cibernéticos mais delicados vão para a Seção 9, equipe da major Motoko Kusanagi.
+    Entre androides defeituosos e tanques descontrolados, ressurge o caso do Homem que Ri, hacker que esconde o
+    rosto até dos olhos das testemunhas. A investigação mexe com empresas e políticos poderosos.
+
+- id: 468
+  title: Innocence
+  aliases: ["Ghost in the Shell 2: Innocence"]
+  format: movie
+  episodes: 1
+  duration: 99
+  season: winter
+  year: 2004
+  studios: [Production I.G]
+  source: manga
+  genres: [sci-fi, mystery, psychological, seinen]
+  prequel: 43
+  score: 7.8
+  synopsis: >-
+    Androides de companhia de um mesmo modelo matam os donos e se destroem em seguida. Batou, cada vez mais
+    solitário e mais máquina, assume o caso ao lado de Togusa. Da yakuza à mansão de um hacker, a investigação os
+    leva à fabricante Locus Solus e à pergunta sobre o que separa gente de bonecas.
+
 - id: 481
   title: "Yu☆Gi☆Oh! Duel Monsters"
   titlePt: Yu-Gi-Oh!
@@ -1027,20 +1483,74 @@
   year: 2000
   studios: [Gallop]
   source: manga
-  genres: [adventure, fantasy, shounen]
+  genres: [action, adventure, fantasy, shounen]
   sequel: 482
   score: 7.5
   synopsis: >-
-    Ao montar o Enigma do Milênio, o tímido Yugi Muto passa a dividir o corpo com um espírito antigo, mestre em
-    jogos. Sua vitória sobre Seto Kaiba nos Monstros de Duelo atrai Pegasus, criador das cartas, que aprisiona a
-    alma de seu avô. Com Joey, Téa e Tristan, Yugi vai disputá-la no Reino dos Duelistas.
+    Desde que montou o Enigma do Milênio, o tímido Yugi Muto divide o corpo com o espírito de um faraó sem memória.
+    Depois de vencer Seto Kaiba nas cartas, ele chama a atenção de Pegasus, criador do jogo, que rouba a alma de seu
+    avô. Para resgatá-la, Yugi embarca com Joey, Téa e Tristan rumo ao Reino dos Duelistas.
   cast:
     - { character: Yugi Muto, voice: Shunsuke Kazama, voicePt: Marcelo Campos }
     - { character: Seto Kaiba, voice: Kenjiro Tsuda }
-    - { character: Katsuya Jonouchi, voice: Hiroki Takahashi }
+    - { character: Joey Wheeler, voice: Hiroki Takahashi }
+    - { character: Téa Gardner, voice: Maki Saito }
+    - { character: Maximillion Pegasus, voice: Jiro Takasugi, villain: true }
   soundtrack:
     - { type: opening, title: Voice, artist: Cloud }
     - { type: ending, title: Genki no Shower, artist: Aki Maeda }
+
+- id: 482
+  title: "Yu☆Gi☆Oh! Duel Monsters GX"
+  titlePt: Yu-Gi-Oh! GX
+  format: tv
+  episodes: 180
+  duration: 24
+  season: fall
+  year: 2004
+  studios: [Gallop]
+  source: manga
+  genres: [action, comedy, fantasy, school, shounen]
+  prequel: 481
+  sequel: 3972
+  score: 7.2
+  synopsis: >-
+    Atrasado para o exame da Academia de Duelos, Jaden Yuki esbarra num duelista famoso e ganha a carta do Kuriboh
+    Alado. Ele derrota um professor, mas vai parar no pior dormitório da ilha. Com seus Heróis Elementares e o amigo
+    Syrus, enfrenta alunos de elite e as forças escondidas sob a escola.
+
+- id: 486
+  title: "Kino no Tabi: The Beautiful World"
+  aliases: [Kino's Journey]
+  format: tv
+  episodes: 13
+  duration: 24
+  season: spring
+  year: 2003
+  studios: [A.C.G.T.]
+  source: light-novel
+  genres: [adventure, slice-of-life, psychological]
+  score: 8.3
+  synopsis: >-
+    Kino viaja com Hermes, uma motocicleta falante, e nunca passa mais de três dias no mesmo país. Num deles, as
+    pessoas se isolaram por lerem os pensamentos umas das outras; em outro, a cidadania se ganha numa arena. Kino
+    observa sem julgar e só saca a arma quando a própria vida está em jogo.
+
+- id: 508
+  title: Tottoko Hamtarou
+  titlePt: Hamtaro
+  format: tv
+  episodes: 296
+  duration: 23
+  season: summer
+  year: 2000
+  studios: [TMS Entertainment]
+  source: manga
+  genres: [adventure, comedy, kids]
+  synopsis: >-
+    Basta Laura sair para a escola que seu hamster, Hamtaro, escapa da gaiola e corre para o clube subterrâneo dos
+    Ham-Hams. Com Bijou, o Chefe e o resto da turma, ele explora o bairro e dá um jeito de resolver, em segredo, os
+    problemas dos donos. No fim do dia, está de volta como se nada tivesse acontecido.
 
 - id: 512
   title: Majo no Takkyuubin
@@ -1148,6 +1658,25 @@
     - { type: opening, title: Mezase Pokemon Master, artist: Rica Matsumoto }
     - { type: ending, title: Hyakugojuuichi, artist: Unsho Ishizuka }
 
+- id: 528
+  title: "Pokemon Movie 01: Mewtwo no Gyakushuu"
+  titlePt: "Pokémon: O Filme"
+  aliases: [Mewtwo Contra-Ataca, "Pokémon: The First Movie"]
+  format: movie
+  episodes: 1
+  duration: 85
+  season: summer
+  year: 1998
+  studios: [OLM]
+  source: game
+  genres: [action, adventure, fantasy, kids]
+  sequel: 1117
+  score: 7.6
+  synopsis: >-
+    Clonado a partir do lendário Mew, Mewtwo se revolta ao perceber que foi criado para servir de arma. Ele atrai
+    treinadores a uma ilha cercada por tempestades, e Ash aceita o convite com Misty, Brock e Pikachu. O anfitrião
+    pretende copiar os Pokémon dos visitantes e provar que os clones são superiores.
+
 - id: 530
   title: Bishoujo Senshi Sailor Moon
   titlePt: Sailor Moon
@@ -1175,30 +1704,67 @@
     - { type: opening, title: Moonlight Densetsu, artist: DALI }
     - { type: ending, title: Heart Moving, artist: Misae Takamatsu }
 
+- id: 532
+  title: Bishoujo Senshi Sailor Moon S
+  titlePt: Sailor Moon S
+  format: tv
+  episodes: 38
+  duration: 24
+  year: 1994
+  studios: [Toei Animation]
+  source: manga
+  genres: [drama, romance, magical-girl, shoujo]
+  prequel: 740
+  sequel: 1239
+  score: 7.9
+  synopsis: >-
+    Rei tem visões do fim do mundo, e monstros criados pelo professor Tomoe começam a arrancar os cristais de
+    coração puro das pessoas. Duas novas guerreiras, Sailor Urano e Sailor Netuno, procuram os mesmos três talismãs
+    que o inimigo. Elas aceitam sacrificar inocentes pela missão, algo que Serena não admite.
+
 - id: 552
   title: Digimon Adventure
-  titlePt: Digimon
+  aliases: [Digimon]
   format: tv
   episodes: 54
-  duration: 23
-  season: spring
+  duration: 24
   year: 1999
   studios: [Toei Animation]
   source: original
-  genres: [action, adventure, comedy, fantasy, isekai, kids]
+  genres: [action, adventure, fantasy, isekai, kids]
   sequel: 1313
   score: 7.8
   synopsis: >-
-    Neva no acampamento de verão, e sete crianças são tragadas para o Digimundo. Tai, Matt, Sora e os outros são
-    recebidos por criaturas que já os esperavam e que evoluem quando seus parceiros correm perigo. Procurando o
-    caminho de casa, eles descobrem que foram escolhidos para salvar aquele lugar.
+    Sete crianças são tragadas de um acampamento de verão para o Digimundo, onde cada uma encontra um monstrinho à
+    sua espera. Tai, Matt, Sora e os outros descobrem que seus parceiros digievoluem para protegê-los. Procurando o
+    caminho de casa, os Digiescolhidos enfrentam Devimon e as trevas que avançam sobre os dois mundos.
   cast:
-    - { character: Taichi Yagami, voice: Toshiko Fujita }
+    - { character: Tai Kamiya, voice: Toshiko Fujita }
     - { character: Agumon, voice: Chika Sakamoto }
-    - { character: Yamato Ishida, voice: Yuto Kazama }
+    - { character: Matt Ishida, voice: Yuto Kazama }
+    - { character: Sora Takenouchi, voice: Yuko Mizutani }
+    - { character: Devimon, voice: Kaneto Shiozawa, villain: true }
   soundtrack:
     - { type: opening, title: Butter-Fly, artist: Koji Wada }
     - { type: ending, title: I Wish, artist: Ai Maeda }
+
+- id: 572
+  title: Kaze no Tani no Nausicaä
+  titlePt: Nausicaä do Vale do Vento
+  aliases: [Nausicaä of the Valley of the Wind]
+  format: movie
+  episodes: 1
+  duration: 117
+  season: winter
+  year: 1984
+  studios: [Topcraft]
+  source: manga
+  genres: [adventure, fantasy, sci-fi]
+  score: 8.4
+  synopsis: >-
+    Mil anos após a guerra que destruiu a civilização, uma floresta tóxica guardada por insetos gigantes avança
+    sobre os últimos reinos. A princesa Nausicaä prefere estudá-la a combatê-la. Quando uma nave de Tolmekia cai em
+    seu vale com uma arma antiga a bordo, ela tenta impedir que os humanos repitam o desastre.
 
 - id: 578
   title: Hotaru no Haka
@@ -1222,6 +1788,77 @@
     - { character: Setsuko, voice: Ayano Shiraishi }
     - { character: Mãe, voice: Yoshiko Shinohara }
     - { character: Tia, voice: Akemi Yamaguchi }
+
+- id: 585
+  title: Mimi wo Sumaseba
+  titlePt: Sussurros do Coração
+  aliases: [Whisper of the Heart]
+  format: movie
+  episodes: 1
+  duration: 111
+  season: summer
+  year: 1995
+  studios: [Studio Ghibli]
+  source: manga
+  genres: [drama, romance, shoujo]
+  score: 8.2
+  synopsis: >-
+    Shizuku repara que todos os livros que pega na biblioteca já passaram por um tal de Seiji Amasawa. Seguindo um
+    gato que viu no trem, ela chega a um antiquário e conhece um garoto decidido a fabricar violinos. A certeza dele
+    a leva a testar o próprio talento e escrever sua primeira história.
+
+- id: 597
+  title: Neko no Ongaeshi
+  titlePt: O Reino dos Gatos
+  aliases: [The Cat Returns]
+  format: movie
+  episodes: 1
+  duration: 75
+  season: summer
+  year: 2002
+  studios: [Studio Ghibli]
+  source: manga
+  genres: [adventure, fantasy]
+  score: 7.9
+  synopsis: >-
+    Haru salva um gato de ser atropelado e se espanta quando ele fica de pé para agradecer. O bicho é um príncipe, e
+    o rei decide recompensá-la com um casamento que ela não pediu. Levada à força para o reino e já ganhando
+    bigodes, a estudante conta com o elegante Barão e o rabugento Muta para escapar.
+
+- id: 740
+  title: Bishoujo Senshi Sailor Moon R
+  titlePt: Sailor Moon R
+  format: tv
+  episodes: 43
+  duration: 24
+  year: 1993
+  studios: [Toei Animation]
+  source: manga
+  genres: [drama, romance, magical-girl, shoujo]
+  prequel: 530
+  sequel: 532
+  score: 7.7
+  synopsis: >-
+    A vida normal de Serena dura pouco: dois alienígenas chegam à escola atrás de energia humana, e as Sailors
+    voltam à ativa. Depois, cai do céu Rini, uma menina de cabelo rosa que exige o Cristal de Prata. No rastro dela
+    vem o clã Black Moon, e o namoro com Darien entra em crise sem explicação.
+
+- id: 759
+  title: Tokyo Godfathers
+  titlePt: Padrinhos de Tóquio
+  format: movie
+  episodes: 1
+  duration: 92
+  season: fall
+  year: 2003
+  studios: [Madhouse]
+  source: original
+  genres: [comedy, drama]
+  score: 8.3
+  synopsis: >-
+    Na noite de Natal, três moradores de rua acham uma recém-nascida no lixo. O beberrão Gin, a ex-drag queen Hana e
+    a adolescente fugida Miyuki resolvem procurar os pais da menina por conta própria. De coincidência em
+    coincidência, a busca pela Tóquio nevada põe cada um diante da vida que abandonou.
 
 - id: 777
   title: Hellsing Ultimate
@@ -1272,6 +1909,24 @@
   soundtrack:
     - { type: opening, title: Kiri, artist: Monoral }
     - { type: ending, title: Paranoid Android, artist: Radiohead }
+
+- id: 801
+  title: "Koukaku Kidoutai: Stand Alone Complex 2nd GIG"
+  titlePt: "Ghost in the Shell: S.A.C. 2nd GIG"
+  format: tv
+  episodes: 26
+  duration: 25
+  season: winter
+  year: 2004
+  studios: [Production I.G]
+  source: manga
+  genres: [action, mystery, sci-fi, military, seinen]
+  prequel: 467
+  score: 8.5
+  synopsis: >-
+    A Seção 9 volta a operar sob uma nova primeira-ministra, num Japão dividido sobre o destino de milhões de
+    refugiados. Atentados assinados pelos Onze Individuais acirram os ânimos. A major Kusanagi segue o rastro do
+    carismático Kuze e desconfia de Goda, homem da inteligência que sempre chega antes.
 
 - id: 813
   title: Dragon Ball Z
@@ -1383,6 +2038,40 @@
     - { type: opening, title: Sakura Kiss, artist: Chieko Kawabe }
     - { type: ending, title: Shissou, artist: Last Alliance }
 
+- id: 874
+  title: Digimon Tamers
+  aliases: [Digimon 3]
+  format: tv
+  episodes: 51
+  duration: 23
+  season: spring
+  year: 2001
+  studios: [Toei Animation]
+  source: original
+  genres: [action, adventure, drama, sci-fi]
+  score: 7.7
+  synopsis: >-
+    Para Takato, Digimon era só um jogo de cartas, até uma carta azul dar vida a Guilmon, o monstro que ele mesmo
+    desenhou. Tentando esconder o bicho em Shinjuku, ele conhece os domadores Henry e Rika. Os três combatem
+    criaturas que invadem a cidade, vigiados por uma agência secreta disposta a apagar todas elas.
+
+- id: 876
+  title: Street Fighter II V
+  titlePt: Street Fighter II Victory
+  format: tv
+  episodes: 29
+  duration: 24
+  season: spring
+  year: 1995
+  studios: [Group TAC]
+  source: game
+  genres: [action, adventure, martial-arts]
+  score: 7.3
+  synopsis: >-
+    Ryu vai a São Francisco visitar o amigo Ken, e os dois levam uma surra do militar Guile numa briga de bar.
+    Convencidos de que têm muito a aprender, viajam atrás dos maiores lutadores do mundo. Em Hong Kong conhecem
+    Chun-Li e, enquanto Ryu desperta o Hadouken, entram na mira da Shadaloo de Bison.
+
 - id: 877
   title: Nana
   format: tv
@@ -1435,6 +2124,43 @@
   soundtrack:
     - { type: opening, title: Red Fraction, artist: Mell }
     - { type: ending, title: Don't Look Behind, artist: Edison }
+
+- id: 901
+  title: "Dragon Ball Z Movie 08: Moetsukiro!! Nessen, Ressen, Chougekisen"
+  titlePt: "Dragon Ball Z: O Poder Invencível"
+  aliases: ["Broly: The Legendary Super Saiyan"]
+  format: movie
+  episodes: 1
+  duration: 70
+  season: winter
+  year: 1993
+  studios: [Toei Animation]
+  source: manga
+  genres: [action, adventure, fantasy, sci-fi, shounen]
+  sequel: 903
+  score: 7.4
+  synopsis: >-
+    Paragus interrompe um piquenique para convidar Vegeta a reinar sobre um novo planeta dos Saiyajins. Ao mesmo
+    tempo, o Senhor Kaioh manda Goku atrás do guerreiro que devasta a Galáxia do Sul. Os caminhos se cruzam em
+    Broly, o filho calado de Paragus, que perde a calma só de ouvir o nome Kakarotto.
+
+- id: 905
+  title: "Dragon Ball Z Movie 12: Fukkatsu no Fusion!! Gokuu to Vegeta"
+  titlePt: "Dragon Ball Z: Uma Nova Fusão"
+  aliases: [Fusion Reborn]
+  format: movie
+  episodes: 1
+  duration: 51
+  season: winter
+  year: 1995
+  studios: [Toei Animation]
+  source: manga
+  genres: [action, adventure, fantasy, shounen]
+  score: 7.6
+  synopsis: >-
+    Um descuido na máquina que purifica as almas do Outro Mundo cria o monstro Janemba e derruba a fronteira entre
+    vivos e mortos. Na Terra, Gohan, Goten e Trunks lidam com vilões ressuscitados. No inferno, Goku percebe que não
+    vencerá sozinho e tenta convencer o orgulhoso Vegeta a fazer a fusão.
 
 - id: 918
   title: Gintama
@@ -1489,3 +2215,38 @@
   soundtrack:
     - { type: opening, title: Higurashi no Naku Koro ni, artist: Eiko Shimamiya }
     - { type: ending, title: "Why, or Why Not", artist: Rekka Katakiri }
+
+- id: 967
+  title: Hokuto no Ken
+  aliases: [Fist of the North Star]
+  format: tv
+  episodes: 109
+  duration: 24
+  season: fall
+  year: 1984
+  studios: [Toei Animation]
+  source: manga
+  genres: [action, drama, sci-fi, martial-arts, shounen]
+  score: 8.0
+  synopsis: >-
+    A guerra nuclear reduziu a Terra a um deserto onde gangues matam por água. Kenshiro, herdeiro de uma arte
+    marcial que destrói o corpo por dentro, vaga com sete cicatrizes no peito à procura da noiva Yuria, raptada por
+    Shin. Seguido pelas crianças Bat e Lin, ele defende as aldeias que encontra.
+
+- id: 985
+  title: "Dragon Ball Z Special 2: Zetsubou e no Hankou!! Nokosareta Chousenshi - Gohan to Trunks"
+  titlePt: "Dragon Ball Z: Gohan e Trunks, Guerreiros do Futuro"
+  aliases: [The History of Trunks]
+  format: special
+  episodes: 1
+  duration: 47
+  season: winter
+  year: 1993
+  studios: [Toei Animation]
+  source: manga
+  genres: [action, drama, sci-fi, shounen]
+  score: 7.8
+  synopsis: >-
+    No futuro de onde veio Trunks, Goku morreu de uma doença no coração e os androides 17 e 18 destroem cidades por
+    diversão. Gohan, último guerreiro de pé, aceita treinar o garoto, que ainda não consegue virar Super Saiyajin.
+    Enquanto os dois resistem, Bulma trabalha numa máquina do tempo.

@@ -12,16 +12,34 @@
   sequel: 5300
   score: 8.3
   synopsis: >-
-    Takashi Natsume vê youkais e, por isso, passou a infância de parente em parente. Da avó Reiko herdou um caderno
-    com os nomes dos espíritos que ela derrotou e pode comandar. Ele decide devolvê-los um a um, escoltado por
-    Nyanko-sensei, uma fera em forma de gato gorducho que espera ficar com o que sobrar.
+    Por enxergar youkais, o órfão Takashi Natsume cresceu tachado de mentiroso, de parente em parente. No interior,
+    descobre que o caderno herdado da avó Reiko guarda os nomes dos espíritos que ela derrotou. Ele decide
+    devolvê-los um a um, protegido por Nyanko-sensei, uma fera presa à forma de um gato gorducho.
   cast:
     - { character: Takashi Natsume, voice: Hiroshi Kamiya }
     - { character: Nyanko-sensei, voice: Kazuhiko Inoue }
     - { character: Reiko Natsume, voice: Sanae Kobayashi }
+    - { character: Shuuichi Natori, voice: Akira Ishida }
   soundtrack:
     - { type: opening, title: Issei no Sei, artist: Shuhei Kita }
-    - { type: ending, title: Natsu Yuuzora, artist: Kousuke Atari }
+    - { type: ending, title: Natsu Yuuzora, artist: Kosuke Atari }
+
+- id: 4155
+  title: "One Piece Film: Strong World"
+  aliases: [Strong World]
+  format: movie
+  episodes: 1
+  duration: 115
+  season: fall
+  year: 2009
+  studios: [Toei Animation]
+  source: manga
+  genres: [action, adventure, fantasy, shounen]
+  score: 8.0
+  synopsis: >-
+    Shiki, o Leão Dourado, antigo rival de Gold Roger, reaparece depois de vinte anos e sequestra Nami para ser sua
+    navegadora. Os outros Chapéus de Palha são jogados em ilhas flutuantes cheias de feras gigantes. Luffy precisa
+    reunir o bando e resgatá-la antes que o pirata ataque o East Blue.
 
 - id: 4181
   title: "Clannad: After Story"
@@ -76,10 +94,10 @@
 
 - id: 4382
   title: Suzumiya Haruhi no Yuuutsu (2009)
-  titlePt: A Melancolia de Haruhi Suzumiya 2
+  aliases: [The Melancholy of Haruhi Suzumiya Season 2]
   format: tv
   episodes: 14
-  duration: 23
+  duration: 24
   season: spring
   year: 2009
   studios: [Kyoto Animation]
@@ -89,24 +107,51 @@
   sequel: 7311
   score: 7.2
   synopsis: >-
-    Os novos episódios preenchem as lacunas do primeiro ano da Brigada SOS. Na noite de Tanabata, Mikuru pede a Kyon
-    que a acompanhe ao passado; nas férias, Haruhi quer cumprir uma lista interminável de programas de verão; no
-    outono, resolve dirigir um filme. Sobra sempre para Kyon conter os estragos.
+    Na noite de Tanabata, Mikuru leva Kyon três anos para o passado, onde ele cruza com uma Haruhi ainda menina. A
+    Brigada SOS também encara férias de verão lotadas de programas, com uma incômoda sensação de déjà-vu, e roda um
+    filme para o festival da escola sob as ordens de uma diretora sem limites.
   cast:
     - { character: Haruhi Suzumiya, voice: Aya Hirano }
     - { character: Kyon, voice: Tomokazu Sugita }
     - { character: Yuki Nagato, voice: Minori Chihara }
     - { character: Mikuru Asahina, voice: Yuko Goto }
+    - { character: Itsuki Koizumi, voice: Daisuke Ono }
   soundtrack:
     - { type: opening, title: Super Driver, artist: Aya Hirano }
     - { type: ending, title: Tomare!, artist: "Aya Hirano, Minori Chihara, Yuko Goto" }
+
+- id: 4565
+  title: "Tengen Toppa Gurren Lagann Movie 2: Lagann-hen"
+  aliases: ["Gurren Lagann the Movie: The Lights in the Sky Are Stars"]
+  format: movie
+  episodes: 1
+  duration: 126
+  season: spring
+  year: 2009
+  studios: [Gainax]
+  source: original
+  genres: [action, sci-fi, mecha]
+  prequel: 4107
+  score: 8.6
+  synopsis: >-
+    Sete anos depois de conquistar a superfície, Simon ajuda a governar uma cidade próspera e pensa em se casar com
+    Nia. A paz acaba quando um inimigo vindo do espaço põe a Lua em rota de colisão com a Terra. O filme condensa a
+    segunda metade da série e amplia a última batalha da Brigada Dai-Gurren.
+  cast:
+    - { character: Simon, voice: Tetsuya Kakihara }
+    - { character: Nia, voice: Yukari Fukui }
+    - { character: Yoko, voice: Marina Inoue }
+    - { character: Viral, voice: Nobuyuki Hiyama }
+    - { character: Anti-Spiral, voice: Takaya Kamikawa, villain: true }
+  soundtrack:
+    - { type: ending, title: "Namida no Tane, Egao no Hana", artist: Shoko Nakagawa }
 
 - id: 4654
   title: Toaru Majutsu no Index
   aliases: [A Certain Magical Index]
   format: tv
   episodes: 24
-  duration: 23
+  duration: 24
   season: fall
   year: 2008
   studios: [J.C.Staff]
@@ -115,16 +160,50 @@
   sequel: 8937
   score: 7.4
   synopsis: >-
-    Na Cidade Acadêmica, onde estudantes treinam poderes psíquicos, Touma Kamijou é nível zero e azarado, embora sua
-    mão direita anule qualquer força sobrenatural. Certa manhã há uma freira pendurada em sua varanda: Index, que
-    decorou 103 mil grimórios e foge de magos. Ciência e magia passam a cair sobre ele.
+    Na Cidade Acadêmica, onde estudantes desenvolvem poderes psíquicos, o azarado Touma Kamijou é nível zero, embora
+    sua mão direita anule qualquer força sobrenatural. Um dia, ele acha na varanda Index, uma freira que decorou 103
+    mil grimórios. Protegê-la o coloca no meio do choque entre magia e ciência.
   cast:
     - { character: Touma Kamijou, voice: Atsushi Abe }
     - { character: Index, voice: Yuka Iguchi }
     - { character: Mikoto Misaka, voice: Rina Sato }
+    - { character: Stiyl Magnus, voice: Kisho Taniyama }
+    - { character: Accelerator, voice: Nobuhiko Okamoto, villain: true }
   soundtrack:
     - { type: opening, title: PSI-missing, artist: Mami Kawada }
-    - { type: ending, title: "Rimless ~Fuchinashi no Sekai~", artist: IKU }
+    - { type: ending, title: "Rimless: Fuchinashi no Sekai", artist: Iku }
+
+- id: 4722
+  title: Skip Beat!
+  format: tv
+  episodes: 25
+  duration: 24
+  season: fall
+  year: 2008
+  studios: [Hal Film Maker]
+  source: manga
+  genres: [comedy, drama, romance, shoujo]
+  score: 8.1
+  synopsis: >-
+    Kyoko largou os estudos para sustentar Sho, seu amigo de infância, até ouvi-lo dizer, já famoso, que a via como
+    empregada. Ela jura vingança e decide superá-lo no mundo do espetáculo. Na agência do astro Ren Tsuruga, que
+    reprova seus motivos, descobre que atuar pode ser algo só dela.
+
+- id: 4853
+  title: Tezuka Osamu no Don Dracula
+  titlePt: Don Drácula
+  format: tv
+  episodes: 8
+  duration: 24
+  season: spring
+  year: 1982
+  studios: [Tezuka Productions]
+  source: manga
+  genres: [comedy, horror, supernatural]
+  synopsis: >-
+    O conde Drácula se muda da Transilvânia para Tóquio com castelo e tudo, levando a filha Sangria e o criado Igor.
+    Suas saídas à procura de belos pescoços quase sempre acabam em vexame. Para piorar, ele precisa ser um pai
+    presente e escapar do professor Van Helsing, um caçador tão atrapalhado quanto a presa.
 
 - id: 4898
   title: Kuroshitsuji
@@ -138,15 +217,16 @@
   source: manga
   genres: [action, mystery, supernatural, historical, shounen]
   sequel: 6707
-  score: 7.7
+  score: 7.6
   synopsis: >-
-    Na Inglaterra vitoriana, o conde Ciel Phantomhive tem doze anos e resolve para a rainha os crimes que a polícia
-    não alcança. Seu mordomo, Sebastian, serve o chá e elimina inimigos com a mesma perfeição. Não é lealdade: ele é
-    um demônio, e ficará com a alma do menino quando a vingança deste terminar.
+    Aos 12 anos, o conde Ciel Phantomhive resolve para a rainha Vitória os crimes que a polícia de Londres não
+    explica. Seu mordomo, Sebastian, serve o chá e elimina bandidos com a mesma perfeição, porque é um demônio. O
+    contrato é simples: quando o menino se vingar de quem destruiu sua família, pagará com a alma.
   cast:
     - { character: Sebastian Michaelis, voice: Daisuke Ono }
     - { character: Ciel Phantomhive, voice: Maaya Sakamoto }
     - { character: Grell Sutcliff, voice: Jun Fukuyama }
+    - { character: Undertaker, voice: Junichi Suwabe }
   soundtrack:
     - { type: opening, title: Monochrome no Kiss, artist: SID }
     - { type: ending, title: I'm Alive!, artist: Becca }

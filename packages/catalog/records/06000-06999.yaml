@@ -1,9 +1,28 @@
+- id: 6033
+  title: Dragon Ball Kai
+  aliases: [Dragon Ball Z Kai, DBZ Kai]
+  format: tv
+  episodes: 97
+  duration: 23
+  season: spring
+  year: 2009
+  studios: [Toei Animation]
+  source: manga
+  genres: [action, adventure, fantasy, martial-arts, shounen]
+  prequel: 223
+  score: 7.8
+  synopsis: >-
+    A chegada de Raditz revela a Goku que ele é um Saiyajin e o força a se unir a Piccolo para salvar o filho,
+    Gohan. É o começo de batalhas que levam os guerreiros da Terra até Namekusei e de volta. Esta edição remasteriza
+    Dragon Ball Z até a saga de Cell e corta boa parte do que não estava no mangá.
+
 - id: 6045
   title: Kimi ni Todoke
-  titlePt: Que Chegue a Você
+  titlePt: "Kimi ni Todoke: Que Chegue a Você"
+  aliases: [From Me to You]
   format: tv
   episodes: 25
-  duration: 22
+  duration: 23
   season: fall
   year: 2009
   studios: [Production I.G]
@@ -12,17 +31,51 @@
   sequel: 9656
   score: 8.0
   synopsis: >-
-    O cabelo comprido e o jeito calado renderam a Sawako Kuronuma o apelido de Sadako e a fama de ver fantasmas.
-    Tudo o que ela quer é ter amigos. Quando Shouta Kazehaya, o garoto mais querido da turma, passa a tratá-la com
-    naturalidade, Sawako cria coragem para desfazer os mal-entendidos, um por um.
+    Os colegas fogem de Sawako Kuronuma porque ela lembra a Sadako dos filmes de terror, mas tudo o que a garota
+    quer é fazer amigos. Kazehaya, o mais popular da sala, é o primeiro a tratá-la com naturalidade. Com esse
+    empurrão, ela se aproxima de Ayane e Chizuru e demora a entender que sua admiração virou amor.
   cast:
     - { character: Sawako Kuronuma, voice: Mamiko Noto }
     - { character: Shouta Kazehaya, voice: Daisuke Namikawa }
     - { character: Ayane Yano, voice: Miyuki Sawashiro }
     - { character: Chizuru Yoshida, voice: Yuko Sanpei }
+    - { character: Ume Kurumizawa, voice: Aya Hirano }
   soundtrack:
     - { type: opening, title: Kimi ni Todoke, artist: Tomofumi Tanizawa }
     - { type: ending, title: Kataomoi, artist: Chara }
+
+- id: 6114
+  title: "Rainbow: Nisha Rokubou no Shichinin"
+  aliases: [Rainbow]
+  format: tv
+  episodes: 26
+  duration: 23
+  season: spring
+  year: 2010
+  studios: [Madhouse]
+  source: manga
+  genres: [drama, suspense, historical, seinen]
+  score: 8.5
+  synopsis: >-
+    No Japão de 1955, seis adolescentes são trancados na mesma cela de um reformatório, onde já cumpre pena o
+    boxeador Sakuragi. Ele vira o irmão mais velho de Mario e dos outros diante dos abusos de um guarda e de um
+    médico. Os sete prometem aguentar firme e se reencontrar do lado de fora.
+
+- id: 6211
+  title: Tokyo Magnitude 8.0
+  format: tv
+  episodes: 11
+  duration: 23
+  season: summer
+  year: 2009
+  studios: [Bones, Kinema Citrus]
+  source: original
+  genres: [drama]
+  score: 8.0
+  synopsis: >-
+    De má vontade, Mirai leva o irmão caçula Yuuki a uma exposição de robôs em Odaiba, e um terremoto devasta
+    Tóquio. Sem notícias dos pais, os dois são amparados por Mari, entregadora aflita para rever a filha. O trio
+    atravessa a pé a cidade em ruínas, entre tremores, incêndios e abrigos lotados.
 
 - id: 6213
   title: Toaru Kagaku no Railgun
@@ -38,21 +91,22 @@
   sequel: 16049
   score: 7.7
   synopsis: >-
-    Mikoto Misaka controla a eletricidade, dispara moedas como projéteis e é uma das sete paranormais de nível cinco
-    da Cidade Acadêmica. Com a grudenta Kuroko e as novas amigas Uiharu e Saten, divide o tempo entre passeios e
-    ocorrências, até surgir o boato de algo capaz de aumentar o nível de qualquer um.
+    Capaz de disparar uma moeda como um canhão elétrico, Mikoto Misaka é uma das sete pessoas de nível 5 da Cidade
+    Acadêmica. Ela vive se metendo nas patrulhas de Kuroko, sua colega de quarto, junto com Uiharu e Saten. As
+    quatro investigam o Level Upper, que promete poder aos alunos fracos e os deixa em coma.
   cast:
     - { character: Mikoto Misaka, voice: Rina Sato }
     - { character: Kuroko Shirai, voice: Satomi Arai }
     - { character: Kazari Uiharu, voice: Aki Toyosaki }
     - { character: Ruiko Saten, voice: Kanae Ito }
   soundtrack:
-    - { type: opening, title: only my railgun, artist: fripSide }
-    - { type: ending, title: "Dear My Friend -Mada Minu Mirai e-", artist: ELISA }
+    - { type: opening, title: Only My Railgun, artist: fripSide }
+    - { type: opening, title: "Level 5 -Judgelight-", artist: fripSide }
+    - { type: ending, title: "Dear My Friend: Mada Minu Mirai e", artist: Elisa }
 
 - id: 6347
   title: Baka to Test to Shoukanjuu
-  aliases: [Baka and Test]
+  aliases: [Baka and Test, BakaTest]
   format: tv
   episodes: 13
   duration: 24
@@ -64,15 +118,17 @@
   sequel: 8516
   score: 7.5
   synopsis: >-
-    Na Academia Fumizuki, a nota define a mobília: a turma A tem poltronas, e a F, mesinhas quebradas. Dá para tomar
-    a sala alheia em guerras de avatares cuja força vem das provas. Akihisa Yoshii, o idiota oficial da escola, e o
-    amigo Yuuji decidem lutar, contando com Mizuki, gênia que adoeceu no dia do exame.
+    Na Academia Fumizuki, a nota define o conforto: a turma A tem poltronas, e a F, de Akihisa Yoshii, estuda em
+    mesinhas quebradas. Inconformado por ver a brilhante Himeji ali só porque passou mal na prova, ele convence
+    Yuuji a declarar guerra às outras salas. As armas são avatares tão fortes quanto o boletim do dono.
   cast:
     - { character: Akihisa Yoshii, voice: Hiro Shimono }
     - { character: Mizuki Himeji, voice: Hitomi Harada }
+    - { character: Minami Shimada, voice: Kaori Mizuhashi }
     - { character: Yuuji Sakamoto, voice: Tatsuhisa Suzuki }
+    - { character: Hideyoshi Kinoshita, voice: Emiri Kato }
   soundtrack:
-    - { type: opening, title: Perfect-area complete!, artist: Natsuko Aso }
+    - { type: opening, title: Perfect-area Complete!, artist: Natsuko Aso }
     - { type: ending, title: Baka Go Home, artist: milktub }
 
 - id: 6547
@@ -111,15 +167,34 @@
   genres: [action, adventure, romance, historical, martial-arts]
   score: 8.3
   synopsis: >-
-    Shichika Yasuri cresceu numa ilha deserta como herdeiro de uma escola de esgrima que dispensa a espada. A
-    estrategista Togame vai buscá-lo para recolher, em nome do xogunato, doze lâminas lendárias. Como não confia em
-    dinheiro nem em honra, ela manda que ele se apaixone por ela. Cada episódio traz uma espada.
+    Togame, estrategista do xogunato, precisa reunir doze espadas lendárias e já foi traída por quem lutava por
+    dinheiro e por honra. Por isso procura Shichika Yasuri, criado numa ilha e herdeiro de uma esgrima sem lâmina, e
+    manda que ele se apaixone por ela. A cada mês, a dupla enfrenta o dono de uma das armas.
   cast:
     - { character: Shichika Yasuri, voice: Yoshimasa Hosoya }
     - { character: Togame, voice: Yukari Tamura }
     - { character: Nanami Yasuri, voice: Mai Nakahara }
+    - { character: Princesa Hitei, voice: Haruka Tomatsu }
+    - { character: Emonzaemon Souda, voice: Rikiya Koyama }
   soundtrack:
     - { type: opening, title: Meiya Kadenrou, artist: Minami Kuribayashi }
+    - { type: opening, title: Katana to Saya, artist: Ali Project }
+
+- id: 6675
+  title: Redline
+  format: movie
+  episodes: 1
+  duration: 102
+  season: fall
+  year: 2010
+  studios: [Madhouse]
+  source: original
+  genres: [action, sci-fi, sports]
+  score: 8.3
+  synopsis: >-
+    JP, piloto de topete enorme e passado de corridas arranjadas, ganha por acaso uma vaga na Redline, a prova
+    clandestina mais perigosa da galáxia. Desta vez a pista fica em Roboworld, cujo governo promete abater os
+    competidores. Ele quer vencer sem armas e, de quebra, impressionar a rival Sonoshee.
 
 - id: 6702
   title: Fairy Tail
@@ -150,7 +225,8 @@
 
 - id: 6707
   title: Kuroshitsuji II
-  titlePt: Black Butler II
+  titlePt: Black Butler 2ª temporada
+  aliases: [Black Butler II]
   format: tv
   episodes: 12
   duration: 24
@@ -162,20 +238,21 @@
   prequel: 4898
   score: 7.1
   synopsis: >-
-    Alois Trancy herdou um título de conde em circunstâncias suspeitas e trata os criados com crueldade de criança
-    mimada. Ao seu lado está Claude Faustus, outro mordomo perfeito demais para ser humano. Numa noite de
-    tempestade, um viajante com uma mala pede abrigo. A trama foi criada para o anime.
+    Alois Trancy, um jovem conde cruel e instável, também tem um demônio por mordomo: o gélido Claude Faustus. Numa
+    noite de tempestade, um viajante com uma mala bate à porta da mansão e dá início à rixa com a casa Phantomhive.
+    Na trama criada para o anime, Claude e Sebastian cobiçam a mesma alma.
   cast:
-    - { character: Alois Trancy, voice: Nana Mizuki }
-    - { character: Claude Faustus, voice: Takahiro Sakurai }
     - { character: Sebastian Michaelis, voice: Daisuke Ono }
+    - { character: Ciel Phantomhive, voice: Maaya Sakamoto }
+    - { character: Alois Trancy, voice: Nana Mizuki, villain: true }
+    - { character: Claude Faustus, voice: Takahiro Sakurai, villain: true }
   soundtrack:
     - { type: opening, title: Shiver, artist: the GazettE }
     - { type: ending, title: Bird, artist: Yuya Matsushita }
 
 - id: 6746
   title: Durarara!!
-  aliases: [DRRR]
+  aliases: [DRRR!!]
   format: tv
   episodes: 24
   duration: 24
@@ -187,17 +264,37 @@
   sequel: 23199
   score: 8.1
   synopsis: >-
-    Mikado Ryuugamine troca o interior por Ikebukuro a convite do amigo Masaomi e, logo na chegada, vê passar a
-    motoqueira sem cabeça. O bairro tem ainda um barman que arremessa máquinas de bebida, um informante manipulador
-    e uma gangue sem rosto, os Dollars. As histórias de todos começam a se cruzar.
+    Mikado Ryuugamine troca o interior por Ikebukuro e ouve do amigo Masaomi a lista de quem evitar: o fortão
+    Shizuo, o informante Izaya e a gangue anônima dos Dollars. Logo na primeira noite, vê passar uma motoqueira que
+    dizem não ter cabeça. Contados por vários moradores, os casos do bairro vão se encaixando.
   cast:
     - { character: Mikado Ryuugamine, voice: Toshiyuki Toyonaga }
+    - { character: Masaomi Kida, voice: Mamoru Miyano }
+    - { character: Anri Sonohara, voice: Kana Hanazawa }
     - { character: Celty Sturluson, voice: Miyuki Sawashiro }
-    - { character: Izaya Orihara, voice: Hiroshi Kamiya, villain: true }
     - { character: Shizuo Heiwajima, voice: Daisuke Ono }
+    - { character: Izaya Orihara, voice: Hiroshi Kamiya, villain: true }
   soundtrack:
     - { type: opening, title: Uragiri no Yuuyake, artist: Theatre Brook }
     - { type: ending, title: Trust Me, artist: Yuya Matsushita }
+
+- id: 6811
+  title: "InuYasha: Kanketsu-hen"
+  aliases: ["InuYasha: The Final Act"]
+  format: tv
+  episodes: 26
+  duration: 24
+  season: fall
+  year: 2009
+  studios: [Sunrise]
+  source: manga
+  genres: [action, adventure, fantasy, romance, shounen]
+  prequel: 249
+  score: 8.2
+  synopsis: >-
+    Faltam poucos fragmentos para Naraku completar a Joia de Quatro Almas, e até suas crias conspiram contra ele.
+    InuYasha busca novos poderes para a Tessaiga, enquanto Sesshoumaru desvenda a herança do pai. Com a batalha
+    final à vista, Kagome precisa pensar em qual lado do poço quer viver.
 
 - id: 6880
   title: Deadman Wonderland
@@ -208,16 +305,35 @@
   year: 2011
   studios: [Manglobe]
   source: manga
-  genres: [action, horror, supernatural, suspense, shounen]
+  genres: [action, horror, sci-fi, supernatural, shounen]
   score: 7.1
   synopsis: >-
-    Um homem de vermelho massacra a turma de Ganta Igarashi, e o garoto, único sobrevivente, é condenado pelo crime.
-    Ele vai parar numa prisão que funciona como parque de diversões, onde os detentos disputam provas mortais para a
-    plateia. Lá dentro, sua única aliada é Shiro, uma menina que diz conhecê-lo.
+    Único sobrevivente da chacina de sua turma, Ganta Igarashi é condenado no lugar do assassino, um homem de
+    vermelho. Ele vai para um presídio que funciona como parque de diversões, com os detentos em provas mortais. Lá
+    conhece a esquisita Shiro e descobre que pode usar o próprio sangue como arma.
   cast:
     - { character: Ganta Igarashi, voice: Romi Park }
     - { character: Shiro, voice: Kana Hanazawa }
+    - { character: Kiyomasa Senji, voice: Masayuki Kato }
     - { character: Tsunenaga Tamaki, voice: Junichi Suwabe, villain: true }
   soundtrack:
-    - { type: opening, title: One Reason, artist: DWB feat. fade }
+    - { type: opening, title: One Reason, artist: Fade }
     - { type: ending, title: Shiny Shiny, artist: Nirgilis }
+
+- id: 6956
+  title: Working!!
+  aliases: [Wagnaria!!]
+  format: tv
+  episodes: 13
+  duration: 24
+  season: spring
+  year: 2010
+  studios: [A-1 Pictures]
+  source: manga
+  genres: [comedy, slice-of-life, romance, seinen]
+  sequel: 10521
+  score: 7.6
+  synopsis: >-
+    Louco por tudo que é pequeno e fofo, Souta Takanashi aceita o convite da baixinha Popura para trabalhar no
+    restaurante Wagnaria. A gerente só come, a chefe do salão anda de katana e a garçonete Inami soca qualquer homem
+    por puro medo. Sobra para ele a tarefa de ajudá-la a vencer a fobia.

@@ -1,3 +1,20 @@
+- id: 42192
+  title: Edens Zero
+  format: tv
+  episodes: 25
+  duration: 23
+  season: spring
+  year: 2021
+  studios: [J.C.Staff]
+  source: manga
+  genres: [action, adventure, fantasy, sci-fi, shounen]
+  sequel: 50002
+  score: 7.3
+  synopsis: >-
+    Criado por robôs num planeta que era parque de diversões, Shiki controla a gravidade e nunca teve um amigo
+    humano. A criadora de vídeos Rebecca e o gato Happy são os primeiros visitantes em um século, e ele parte com os
+    dois para o espaço, atrás de novos amigos e da Mãe, a deusa do cosmos.
+
 - id: 42203
   title: "Re:Zero kara Hajimeru Isekai Seikatsu 2nd Season Part 2"
   titlePt: "Re:Zero 2, Parte 2"
@@ -24,6 +41,23 @@
   soundtrack:
     - { type: opening, title: Long shot, artist: Mayu Maeshima }
     - { type: ending, title: Believe in you, artist: nonoc }
+
+- id: 42205
+  title: Shaman King (2021)
+  titlePt: Shaman King
+  format: tv
+  episodes: 52
+  duration: 23
+  season: spring
+  year: 2021
+  studios: [Bridge]
+  source: manga
+  genres: [action, adventure, comedy, supernatural, shounen]
+  score: 6.7
+  synopsis: >-
+    Yoh Asakura chega a Tóquio em busca de um espírito parceiro para a Luta dos Xamãs e o encontra no samurai
+    Amidamaru. Com o amigo Manta e a exigente noiva Anna, enfrenta rivais como Tao Ren pelo direito de se unir ao
+    Grande Espírito. Esta nova adaptação acompanha o mangá até o final.
 
 - id: 42249
   title: Tokyo Revengers
@@ -74,6 +108,40 @@
     - { type: opening, title: This Fffire, artist: Franz Ferdinand }
     - { type: ending, title: Let You Down, artist: Dawid Podsiadło }
 
+- id: 42340
+  title: Meikyuu Black Company
+  aliases: [The Dungeon of Black Company]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: summer
+  year: 2021
+  studios: [Silver Link.]
+  source: manga
+  genres: [comedy, fantasy, isekai]
+  score: 7.2
+  synopsis: >-
+    Kinji Ninomiya investiu tão bem que nunca mais precisaria trabalhar, até um portal jogá-lo num mundo onde acaba
+    endividado e minerando dezesseis horas por dia. Sem escrúpulo algum, alia-se ao lagarto Wanibe e à faminta
+    dragoa Rim para derrubar a empresa que o explora e passar a explorar os outros.
+
+- id: 42351
+  title: Senpai ga Uzai Kouhai no Hanashi
+  aliases: [My Senpai Is Annoying]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: fall
+  year: 2021
+  studios: [Doga Kobo]
+  source: manga
+  genres: [comedy, romance]
+  score: 7.6
+  synopsis: >-
+    Futaba Igarashi quer ser levada a sério no setor de vendas, mas é baixinha e seu veterano, o enorme e barulhento
+    Takeda, vive afagando sua cabeça. Ela jura que o acha insuportável. Os colegas Sakurai e Kazama, que têm seu
+    próprio romance em banho-maria, assistem de camarote à negação.
+
 - id: 42361
   title: "Ijiranaide, Nagatoro-san"
   titlePt: "Não Mexa Comigo, Nagatoro"
@@ -121,6 +189,24 @@
   soundtrack:
     - { type: opening, title: Iro Kousui, artist: Yoh Kamiyama }
     - { type: ending, title: Yakusoku, artist: Friends }
+
+- id: 42916
+  title: "Sword Art Online: Progressive Movie - Hoshi Naki Yoru no Aria"
+  titlePt: "Sword Art Online Progressive: Ária de uma Noite sem Estrelas"
+  format: movie
+  episodes: 1
+  duration: 97
+  season: fall
+  year: 2021
+  studios: [A-1 Pictures]
+  source: light-novel
+  genres: [action, adventure, fantasy]
+  sequel: 50275
+  score: 7.9
+  synopsis: >-
+    Asuna Yuuki nunca tinha jogado online quando experimenta o NerveGear do irmão e fica presa em Aincrad, onde
+    morrer é definitivo. A amiga Mito, jogadora experiente, promete protegê-la. O filme reconta o primeiro andar
+    pelos olhos de Asuna, do pânico inicial ao encontro com um espadachim solitário.
 
 - id: 42923
   title: "SK∞"
@@ -173,3 +259,22 @@
   soundtrack:
     - { type: opening, title: Pleasure, artist: WARPs UP }
     - { type: ending, title: Haru Urara, artist: GENIC }
+
+- id: 42963
+  title: "Kanojo, Okarishimasu 2nd Season"
+  titlePt: Rent-a-Girlfriend 2
+  format: tv
+  episodes: 12
+  duration: 24
+  season: summer
+  year: 2022
+  studios: [TMS Entertainment]
+  source: manga
+  genres: [comedy, romance, shounen]
+  prequel: 40839
+  sequel: 53050
+  score: 6.7
+  synopsis: >-
+    Kazuya continua alugando encontros com Chizuru e sustentando para as duas avós a mentira do namoro. Ao vê-la
+    atuar numa peça, decide apoiar como puder seu sonho de ser atriz. Ruka cobra o posto de namorada de verdade,
+    Sumi treina para vencer a timidez, e a ex, Mami, está cada vez mais desconfiada.

@@ -22,6 +22,41 @@
     - { type: opening, title: Sudachi no Uta, artist: Anemoneria }
     - { type: ending, title: Life is Cider, artist: Anemoneria }
 
+- id: 43325
+  title: Yuukoku no Moriarty Part 2
+  titlePt: "Moriarty, o Patriota, Parte 2"
+  format: tv
+  episodes: 13
+  duration: 23
+  season: spring
+  year: 2021
+  studios: [Production I.G]
+  source: manga
+  genres: [mystery, suspense, historical, shounen]
+  prequel: 40911
+  score: 8.3
+  synopsis: >-
+    Irene Adler rouba um documento capaz de abalar o Império Britânico e põe Sherlock Holmes e os irmãos Moriarty no
+    mesmo tabuleiro. William segue encenando crimes para expor a podridão da nobreza, mas o detetive está cada vez
+    mais perto, e um magnata da imprensa especialista em chantagem entra no jogo.
+
+- id: 43439
+  title: Shadows House
+  format: tv
+  episodes: 13
+  duration: 23
+  season: spring
+  year: 2021
+  studios: [CloverWorks]
+  source: manga
+  genres: [mystery, supernatural, seinen]
+  sequel: 49782
+  score: 7.8
+  synopsis: >-
+    Numa mansão isolada vivem nobres sem rosto, silhuetas que soltam fuligem quando se irritam. Cada um tem uma
+    boneca viva para limpar seus aposentos e lhe servir de face. A alegre Emilico acaba de ser entregue à reservada
+    Kate, e as duas, enquanto se preparam para a estreia, fazem perguntas proibidas.
+
 - id: 43523
   title: Tsuki ga Michibiku Isekai Douchuu
   aliases: ["Tsukimichi: Moonlit Fantasy"]
@@ -75,3 +110,56 @@
   soundtrack:
     - { type: opening, title: GIRI GIRI, artist: Masayuki Suzuki feat. Suu }
     - { type: ending, title: Heart wa Oteage, artist: Airi Suzuki }
+
+- id: 43690
+  title: Tenkuu Shinpan
+  titlePt: "Tenku Shinpan: Sem Saída"
+  aliases: [High-Rise Invasion]
+  format: ona
+  episodes: 12
+  duration: 25
+  season: winter
+  year: 2021
+  studios: [Zero-G]
+  source: manga
+  genres: [action, horror, mystery, shounen]
+  score: 6.7
+  synopsis: >-
+    Yuri Honjou se vê no alto de um arranha-céu, numa cidade de prédios ligados por pontes suspensas e sem acesso ao
+    chão. Mascarados armados caçam quem aparece, tentando levar as vítimas a pular. Ao descobrir pelo celular que o
+    irmão também está ali, ela decide encontrá-lo e acabar com aquele mundo.
+
+- id: 43692
+  title: Gokushufudou
+  titlePt: "Gokushufudou: Tatsu Imortal"
+  aliases: [The Way of the Househusband]
+  format: ona
+  episodes: 5
+  duration: 17
+  season: spring
+  year: 2021
+  studios: [J.C.Staff]
+  source: manga
+  genres: [comedy, seinen]
+  score: 7.3
+  synopsis: >-
+    Tatsu, o Imortal, era uma lenda da yakuza até se casar com Miku e virar dono de casa. Ele encara a liquidação do
+    mercado, a marmita da esposa e o robô aspirador com a mesma intensidade de uma guerra de gangues. A polícia e os
+    antigos rivais, ao vê-lo de avental, têm certeza de que está tramando algo.
+
+- id: 43969
+  title: Kanojo mo Kanojo
+  aliases: ["Girlfriend, Girlfriend"]
+  format: tv
+  episodes: 12
+  duration: 24
+  season: summer
+  year: 2021
+  studios: [Tezuka Productions]
+  source: manga
+  genres: [comedy, romance, school, shounen]
+  score: 6.6
+  synopsis: >-
+    Naoya levou anos para conquistar Saki, sua amiga de infância. Quando a dedicada Nagisa se declara, ele não
+    consegue recusar nem aceita trair, e escolhe a saída que lhe parece mais honesta: pedir à namorada para namorar
+    as duas. Os três vão morar juntos e tentam esconder o arranjo da escola.

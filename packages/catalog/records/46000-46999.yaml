@@ -68,6 +68,23 @@
     - { type: opening, title: EVERBLUE, artist: Omoinotake }
     - { type: ending, title: Replica, artist: mol-74 }
 
+- id: 46471
+  title: "Tantei wa Mou, Shindeiru."
+  aliases: [The Detective Is Already Dead]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: summer
+  year: 2021
+  studios: [ENGI]
+  source: light-novel
+  genres: [comedy, mystery, romance]
+  score: 6.4
+  synopsis: >-
+    Kimihiko Kimizuka atrai encrenca, e foi num avião sequestrado que a detetive Siesta o nomeou assistente. Por
+    três anos os dois combateram uma organização secreta, até ela morrer. De volta à vida de estudante, ele é
+    procurado por Nagisa Natsunagi, que busca alguém sem saber quem desde um transplante de coração.
+
 - id: 46569
   title: Jigokuraku
   titlePt: Hell's Paradise

@@ -1,3 +1,37 @@
+- id: 47159
+  title: Tensai Ouji no Akaji Kokka Saisei Jutsu
+  aliases: [The Genius Prince's Guide to Raising a Nation Out of Debt]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: winter
+  year: 2022
+  studios: [Yokohama Animation Lab]
+  source: light-novel
+  genres: [comedy, fantasy]
+  score: 7.4
+  synopsis: >-
+    Regente do pequeno e falido reino de Natra, o príncipe Wein é tido como gênio patriota. Só a assistente Ninym
+    conhece seu plano verdadeiro: vender o país por um bom preço e se aposentar. O problema é que suas manobras dão
+    certo demais, e cada vitória indesejada lhe traz mais território e mais trabalho.
+
+- id: 47160
+  title: Goblin Slayer II
+  format: tv
+  episodes: 12
+  duration: 23
+  season: fall
+  year: 2023
+  studios: [LIDENFILMS]
+  source: light-novel
+  genres: [action, adventure, fantasy]
+  prequel: 37349
+  score: 7.2
+  synopsis: >-
+    Com a primavera chegam novatos à guilda, entre eles um jovem mago arrogante que só quer matar goblins. A
+    Sacerdotisa, em busca de promoção, precisa provar que sabe liderar. O Matador de Goblins ajuda a treinar os
+    iniciantes do único jeito que conhece: lembrando que o monstro mais fraco mata quem o subestima.
+
 - id: 47194
   title: Summertime Render
   titlePt: A Ilha das Sombras
@@ -23,6 +57,23 @@
   soundtrack:
     - { type: opening, title: Hoshi ga Oyogu, artist: Macaroni Empitsu }
     - { type: ending, title: Kaika, artist: cadode }
+
+- id: 47257
+  title: Shinigami Bocchan to Kuro Maid
+  aliases: [The Duke of Death and His Maid]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: summer
+  year: 2021
+  studios: [J.C.Staff]
+  source: manga
+  genres: [comedy, romance, supernatural]
+  score: 7.6
+  synopsis: >-
+    Amaldiçoado por uma bruxa na infância, um jovem duque mata tudo o que toca e foi mandado pela mãe para uma
+    mansão na floresta. Só lhe fazem companhia o mordomo Rob e a criada Alice, que adora provocá-lo chegando perto
+    demais. Ele quer quebrar a maldição por um motivo simples: segurar a mão dela.
 
 - id: 47778
   title: "Kimetsu no Yaiba: Yuukaku-hen"

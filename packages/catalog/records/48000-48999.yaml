@@ -50,6 +50,23 @@
     - { type: opening, title: WITH, artist: Minami Kuribayashi }
     - { type: ending, title: Mizukagami no Sekai, artist: Marina Horiuchi }
 
+- id: 48414
+  title: Sabikui Bisco
+  aliases: [Rust-Eater Bisco]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: winter
+  year: 2022
+  studios: [OZ]
+  source: light-novel
+  genres: [action, adventure, fantasy, sci-fi]
+  score: 7.2
+  synopsis: >-
+    Um vento de ferrugem corrói as cidades e os corpos do Japão, e todos culpam os cogumelos. O arqueiro Bisco
+    Akaboshi, procurado por espalhá-los, sabe que eles são a cura. Com o jovem médico Milo, que quer salvar a irmã,
+    cruza o deserto num caranguejo gigante atrás do lendário Come-Ferrugem.
+
 - id: 48483
   title: Mieruko-chan
   format: tv
@@ -72,6 +89,24 @@
   soundtrack:
     - { type: opening, title: "Mienai kara ne!?", artist: Sora Amamiya }
     - { type: ending, title: "Mita na? Mita yo ne?? Miteru yo ne???", artist: Sora Amamiya }
+
+- id: 48548
+  title: "5-toubun no Hanayome Movie"
+  titlePt: "The Quintessential Quintuplets: O Filme"
+  format: movie
+  episodes: 1
+  duration: 136
+  season: spring
+  year: 2022
+  studios: [Bibury Animation Studios]
+  source: manga
+  genres: [comedy, romance, school, shounen]
+  prequel: 39783
+  score: 7.9
+  synopsis: >-
+    O último festival da escola se aproxima, e as cinco irmãs Nakano já pensam no que farão depois da formatura.
+    Fuutarou, que começou como professor particular indesejado, promete dar uma resposta aos sentimentos delas ao
+    fim dos três dias de festa. O filme revê esses dias pelos olhos de cada uma.
 
 - id: 48549
   title: "Dr. Stone: New World"
@@ -229,6 +264,41 @@
     - { type: opening, title: The Rumbling, artist: SiM }
     - { type: ending, title: Akuma no Ko, artist: Ai Higuchi }
 
+- id: 48585
+  title: "Black Clover: Mahou Tei no Ken"
+  titlePt: "Black Clover: A Espada do Rei Mago"
+  format: movie
+  episodes: 1
+  duration: 113
+  season: spring
+  year: 2023
+  studios: [Pierrot]
+  source: manga
+  genres: [action, fantasy, shounen]
+  prequel: 34572
+  score: 8.0
+  synopsis: >-
+    Conrad Leto, o Rei Mago anterior a Julius, escapa do selo que o prendia e ressuscita outros três antigos
+    ocupantes do cargo. De posse da Espada Imperial, quer destruir o Reino de Clover para refazê-lo sem
+    desigualdade. Asta, que sonha com o mesmo título sem ter magia, lidera o contra-ataque dos cavaleiros.
+
+- id: 48643
+  title: Koi wa Sekai Seifuku no Ato de
+  aliases: [Love After World Domination]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: spring
+  year: 2022
+  studios: [Project No.9]
+  source: manga
+  genres: [action, comedy, romance, shounen]
+  score: 7.4
+  synopsis: >-
+    Fudou Aikawa é o líder vermelho do esquadrão Gelato 5. Desumi Magahara é a Princesa Ceifadora da organização
+    maligna Gekko. Inimigos diante das câmeras, os dois namoram em segredo, sem experiência nenhuma, e aproveitam
+    cada batalha para dar as mãos atrás dos escombros antes que algum colega apareça.
+
 - id: 48661
   title: "JoJo no Kimyou na Bouken Part 6: Stone Ocean"
   titlePt: "JoJo's Bizarre Adventure: Stone Ocean"
@@ -255,6 +325,23 @@
     - { type: opening, title: STONE OCEAN, artist: ichigo }
     - { type: ending, title: Distant Dreamer, artist: Duffy }
 
+- id: 48675
+  title: Kakkou no Iinazuke
+  aliases: [A Couple of Cuckoos]
+  format: tv
+  episodes: 24
+  duration: 23
+  season: spring
+  year: 2022
+  studios: [Shin-Ei Animation, SynergySP]
+  source: manga
+  genres: [comedy, romance, shounen]
+  score: 6.9
+  synopsis: >-
+    Nagi Umino foi trocado na maternidade com Erika Amano, hoje uma herdeira famosa nas redes. As duas famílias
+    acham a solução ideal: noivar os dois e pô-los para morar juntos. Nenhum deles quer, até porque Nagi estuda dia
+    e noite para superar nas provas a colega Hiro Segawa e poder se declarar a ela.
+
 - id: 48736
   title: Sono Bisque Doll wa Koi wo Suru
   titlePt: My Dress-Up Darling
@@ -279,6 +366,73 @@
   soundtrack:
     - { type: opening, title: Sansan Days, artist: Spira Spica }
     - { type: ending, title: Koi no Yukue, artist: Akari Akase }
+
+- id: 48753
+  title: Jahy-sama wa Kujikenai!
+  aliases: [The Great Jahy Will Not Be Defeated!]
+  format: tv
+  episodes: 20
+  duration: 23
+  season: summer
+  year: 2021
+  studios: [Silver Link.]
+  source: manga
+  genres: [comedy, supernatural, shounen]
+  score: 7.0
+  synopsis: >-
+    Jahy era a número dois do Reino das Trevas até uma garota mágica estilhaçar o cristal que o sustentava. Agora
+    tem corpo de criança, mora num quartinho sem banheira e serve mesas num bar para pagar o aluguel. Entre uma
+    humilhação e outra, cata os fragmentos que um dia lhe devolverão a glória.
+
+- id: 48760
+  title: "Gaikotsu Kishi-sama, Tadaima Isekai e Odekakechuu"
+  aliases: [Skeleton Knight in Another World]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: spring
+  year: 2022
+  studios: [Studio Kai, HORNETS]
+  source: light-novel
+  genres: [action, adventure, fantasy, isekai]
+  score: 7.2
+  synopsis: >-
+    Um jogador cochila diante da tela e acorda como Arc, seu personagem, com armadura lendária e um detalhe: por
+    baixo do elmo há só um esqueleto. Ele planeja viver discretamente como mercenário, mas não sabe ignorar
+    injustiças. Com o bichinho Ponta, passa a ajudar Ariane a libertar elfos escravizados.
+
+- id: 48761
+  title: Saihate no Paladin
+  aliases: [The Faraway Paladin]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: fall
+  year: 2021
+  studios: [Children's Playground Entertainment]
+  source: light-novel
+  genres: [action, adventure, fantasy, isekai]
+  sequel: 50664
+  synopsis: >-
+    Numa cidade em ruínas, o menino Will é criado por três mortos-vivos: o esqueleto Blood, a múmia Mary e o
+    fantasma Gus. Deles aprende espada, fé e magia, decidido a não desperdiçar esta vida como fez com a anterior. Ao
+    se aproximar da maioridade, quer saber quem foram seus pais adotivos e o que os prende ali.
+
+- id: 48849
+  title: Sonny Boy
+  format: tv
+  episodes: 12
+  duration: 23
+  season: summer
+  year: 2021
+  studios: [Madhouse]
+  source: original
+  genres: [avant-garde, mystery, supernatural]
+  score: 7.9
+  synopsis: >-
+    No meio das férias, uma escola se desprende do mundo e fica à deriva no vazio com 36 alunos, alguns deles com
+    poderes novos. O apático Nagara, a recém-chegada Nozomi e a arredia Mizuho atravessam dimensões de regras
+    absurdas, enquanto o grupo inventa leis, culpados e razões para voltar ou não.
 
 - id: 48895
   title: Overlord IV

@@ -1,3 +1,56 @@
+- id: 49052
+  title: Ao Ashi
+  aliases: [Aoashi]
+  format: tv
+  episodes: 24
+  duration: 24
+  season: spring
+  year: 2022
+  studios: [Production I.G]
+  source: manga
+  genres: [sports, seinen]
+  score: 8.2
+  synopsis: >-
+    Ashito Aoi é o fominha de um time escolar de Ehime e perde a cabeça no jogo mais importante. O técnico Tatsuya
+    Fukuda percebe nele uma visão de campo rara e o chama para a peneira da base do Tokyo Esperion. Entre garotos
+    formados no clube, Ashito descobre que não sabe o básico e que futebol se joga pensando.
+
+- id: 49114
+  title: Vanitas no Karte Part 2
+  aliases: [The Case Study of Vanitas Part 2]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: winter
+  year: 2022
+  studios: [Bones]
+  source: manga
+  genres: [action, fantasy, mystery, historical, shounen]
+  prequel: 48580
+  score: 8.1
+  synopsis: >-
+    A notícia de que a Besta de Gévaudan voltou a atacar leva Vanitas e Noé ao interior da França, onde suspeitam de
+    um vampiro amaldiçoado. Os caçadores da Igreja também vão, assim como Jeanne, que tem uma dívida antiga com o
+    lugar. Na floresta, a neve cai fora de época e o passado parece se repetir.
+
+- id: 49220
+  title: Isekai Ojisan
+  titlePt: Meu Tio de Outro Mundo
+  aliases: [Uncle from Another World]
+  format: tv
+  episodes: 13
+  duration: 24
+  season: summer
+  year: 2022
+  studios: [Atelier Pontdarc]
+  source: manga
+  genres: [comedy, fantasy, isekai]
+  score: 7.8
+  synopsis: >-
+    O tio de Takafumi acorda de dezessete anos de coma dizendo que esteve em outro mundo, e prova com magia de
+    verdade. O sobrinho o acolhe e transforma o dom em canal de vídeos. Revendo as memórias dele, descobre uma saga
+    de humilhações e uma elfa apaixonada que o tio, fanático pela SEGA, nunca percebeu.
+
 - id: 49387
   title: Vinland Saga Season 2
   titlePt: Vinland Saga 2ª temporada
@@ -25,6 +78,23 @@
     - { type: opening, title: Paradox, artist: Survive Said The Prophet }
     - { type: ending, title: Without Love, artist: LMYK }
 
+- id: 49438
+  title: Isekai Yakkyoku
+  aliases: [Parallel World Pharmacy]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: summer
+  year: 2022
+  studios: [Diomedéa]
+  source: light-novel
+  genres: [fantasy, isekai]
+  score: 7.2
+  synopsis: >-
+    Um pesquisador de fármacos morre de tanto trabalhar e desperta como Farma, filho de dez anos de um médico da
+    corte, capaz de criar substâncias e enxergar doenças. Naquele império, os remédios são superstição cara,
+    reservada aos nobres. Ele decide abrir uma farmácia que trate qualquer pessoa.
+
 - id: 49458
   title: Kono Subarashii Sekai ni Shukufuku wo! 3
   titlePt: KonoSuba 3
@@ -51,6 +121,39 @@
     - { type: opening, title: Growing Up, artist: Machico }
     - { type: ending, title: Ano Hi no Mama no Bokura, artist: "Sora Amamiya, Rie Takahashi, Ai Kayano" }
 
+- id: 49470
+  title: Mamahaha no Tsurego ga Motokano datta
+  aliases: [My Stepmom's Daughter Is My Ex]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: summer
+  year: 2022
+  studios: [Project No.9]
+  source: light-novel
+  genres: [comedy, romance, school]
+  score: 6.7
+  synopsis: >-
+    Mizuto e Yume, dois ratos de biblioteca, namoraram no ginásio e terminaram mal. Semanas depois, o pai dele se
+    casa com a mãe dela. Para não estragar a felicidade dos adultos, escondem o passado e criam uma regra: perde
+    quem agir de um jeito que não seja de irmão. Os dois perdem com frequência.
+
+- id: 49520
+  title: Aharen-san wa Hakarenai
+  format: tv
+  episodes: 12
+  duration: 23
+  season: spring
+  year: 2022
+  studios: [Felix Film]
+  source: manga
+  genres: [comedy, romance, school, shounen]
+  score: 7.5
+  synopsis: >-
+    Raidou quer fazer amigos no colégio e começa pela vizinha de carteira, a miúda e quase inaudível Reina Aharen.
+    Ela não tem noção de distância: ora parece a quilômetros, ora está colada nele. Sempre impassível, Raidou
+    inventa teorias absurdas para cada esquisitice dela e se adapta a todas.
+
 - id: 49596
   title: Blue Lock
   format: tv
@@ -74,6 +177,94 @@
   soundtrack:
     - { type: opening, title: Chaos ga Kiwamaru, artist: UNISON SQUARE GARDEN }
     - { type: ending, title: WINNER, artist: Shugo Nakamura }
+
+- id: 49613
+  title: Chiyu Mahou no Machigatta Tsukaikata
+  aliases: [The Wrong Way to Use Healing Magic]
+  format: tv
+  episodes: 13
+  duration: 23
+  season: winter
+  year: 2024
+  studios: [Studio Add, Shin-Ei Animation]
+  source: light-novel
+  genres: [action, comedy, fantasy, isekai]
+  score: 7.6
+  synopsis: >-
+    Usato é arrastado por acaso na invocação de dois colegas destinados a heróis. Ao revelar aptidão para a cura, é
+    carregado por Rose, a temida capitã da equipe de resgate. O método dela consiste em treinar até o corpo quebrar,
+    curar e repetir, para formar socorristas que atravessem correndo um campo de batalha.
+
+- id: 49709
+  title: Fumetsu no Anata e Season 2
+  titlePt: Uma Vida Imortal 2
+  aliases: [To Your Eternity 2]
+  format: tv
+  episodes: 20
+  duration: 25
+  season: fall
+  year: 2022
+  studios: [Drive]
+  source: manga
+  genres: [adventure, drama, supernatural, shounen]
+  prequel: 41025
+  score: 8.1
+  synopsis: >-
+    Cansado de perder quem ama, Fushi passou décadas sozinho numa ilha. Os Nokkers, porém, começam a atacar onde ele
+    não está, e o imortal precisa voltar ao convívio humano. Encontra uma ordem que o venera, uma igreja que o
+    condena e o extravagante príncipe Bon, que enxerga o que ninguém mais vê.
+
+- id: 49776
+  title: Kumichou Musume to Sewagakari
+  aliases: [The Yakuza's Guide to Babysitting]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: summer
+  year: 2022
+  studios: [feel., Gaina]
+  source: manga
+  genres: [comedy, slice-of-life]
+  score: 7.8
+  synopsis: >-
+    Tooru Kirishima resolve tudo na violência e ganhou o apelido de Demônio de Sakuragi. Para lhe ensinar
+    responsabilidade, o chefe do clã o encarrega de cuidar de sua filha, Yaeka, uma menina calada de sete anos.
+    Entre tranças malfeitas e reuniões de pais, os dois aprendem a dizer o que sentem.
+
+- id: 49889
+  title: Tsuki ga Michibiku Isekai Douchuu 2nd Season
+  aliases: ["Tsukimichi: Moonlit Fantasy 2"]
+  format: tv
+  episodes: 25
+  duration: 23
+  season: winter
+  year: 2024
+  studios: [J.C.Staff]
+  source: light-novel
+  genres: [action, adventure, comedy, fantasy, isekai]
+  prequel: 43523
+  score: 7.8
+  synopsis: >-
+    Makoto segue com Shiki para a cidade acadêmica de Rotsgard, onde pretende estudar e abrir uma filial de sua
+    companhia, e acaba contratado como professor. Enquanto isso, os dois heróis que a deusa escolheu em seu lugar
+    entram na guerra contra os demônios, cada um com uma ideia bem diferente de heroísmo.
+
+- id: 49891
+  title: Tensei shitara Ken deshita
+  aliases: [Reincarnated as a Sword]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: fall
+  year: 2022
+  studios: [C2C]
+  source: light-novel
+  genres: [action, fantasy, isekai]
+  score: 7.5
+  synopsis: >-
+    Um homem renasce como espada mágica e acaba cravado num terreno que suga seu poder. Quem o arranca dali é Fran,
+    menina escravizada da tribo dos gatos negros, que o batiza de Mestre. Ela quer ser a primeira de seu povo a
+    evoluir, e a lâmina assume os papéis de arma, professor, cozinheiro e pai coruja.
 
 - id: 49918
   title: Boku no Hero Academia 6th Season

@@ -51,6 +51,41 @@
     - { type: opening, title: "1", artist: MOB CHOIR }
     - { type: ending, title: Cobalt, artist: MOB CHOIR }
 
+- id: 50175
+  title: "Yuusha, Yamemasu"
+  aliases: [I'm Quitting Heroing]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: spring
+  year: 2022
+  studios: [EMT Squared]
+  source: light-novel
+  genres: [action, comedy, fantasy]
+  score: 7.0
+  synopsis: >-
+    Leo salvou o mundo sozinho e, por ser forte demais, foi expulso pelos humanos. Sem emprego, candidata-se ao
+    exército que ele mesmo destruiu. A rainha demônio Echidna o recusa, mas os quatro generais, atolados de
+    trabalho, o contratam disfarçado para pôr ordem na logística e na gestão de pessoal.
+
+- id: 50197
+  title: "Ijiranaide, Nagatoro-san 2nd Attack"
+  titlePt: "Não Mexa Comigo, Nagatoro 2"
+  format: tv
+  episodes: 12
+  duration: 23
+  season: winter
+  year: 2023
+  studios: [OLM]
+  source: manga
+  genres: [comedy, romance, school]
+  prequel: 42361
+  score: 7.4
+  synopsis: >-
+    As provocações de Nagatoro continuam, mas o Senpai já responde a algumas e até toma a iniciativa. Ele visita a
+    casa dela, conhece sua irmã mais velha e descobre o passado da garota no judô. Com o último ano chegando, os
+    dois começam a se empurrar para a frente, cada um naquilo de que tinha desistido.
+
 - id: 50265
   title: Spy x Family
   format: tv
@@ -75,6 +110,41 @@
   soundtrack:
     - { type: opening, title: Mixed Nuts, artist: Official HIGE DANdism }
     - { type: ending, title: Kigeki, artist: Gen Hoshino }
+
+- id: 50273
+  title: Tomodachi Game
+  format: tv
+  episodes: 12
+  duration: 22
+  season: spring
+  year: 2022
+  studios: [Okuruto Noboru]
+  source: manga
+  genres: [suspense, psychological, shounen]
+  score: 7.7
+  synopsis: >-
+    Yuuichi Katagiri aprendeu que amigos valem mais que dinheiro. Depois que a verba da excursão some, ele e seus
+    quatro colegas mais próximos acordam presos num jogo para quitar uma dívida milionária que um deles escondeu.
+    Bastaria confiar uns nos outros, mas cada prova premia quem trai, e Yuuichi não é tão ingênuo.
+
+- id: 50330
+  title: Bungou Stray Dogs 4th Season
+  titlePt: Bungo Stray Dogs 4
+  format: tv
+  episodes: 13
+  duration: 23
+  season: winter
+  year: 2023
+  studios: [Bones]
+  source: manga
+  genres: [action, mystery, supernatural, seinen]
+  prequel: 38003
+  sequel: 54898
+  score: 8.4
+  synopsis: >-
+    A temporada começa anos atrás, quando o guarda-costas Fukuzawa conhece um garoto insolente e genial chamado
+    Ranpo, encontro que dá origem à Agência de Detetives Armados. No presente, no auge do prestígio, Atsushi e os
+    colegas aceitam investigar uma série de assassinatos que esconde uma armadilha.
 
 - id: 50346
   title: Yofukashi no Uta
@@ -101,6 +171,23 @@
     - { type: opening, title: Daten, artist: Creepy Nuts }
     - { type: ending, title: Yofukashi no Uta, artist: Creepy Nuts }
 
+- id: 50380
+  title: Paripi Koumei
+  titlePt: Ya Boy Kongming!
+  format: tv
+  episodes: 12
+  duration: 23
+  season: spring
+  year: 2022
+  studios: [P.A. Works]
+  source: manga
+  genres: [comedy, music, seinen]
+  score: 8.1
+  synopsis: >-
+    Zhuge Kongming, o grande estrategista dos Três Reinos, morre desejando um mundo em paz e acorda no Halloween de
+    Shibuya. Numa boate, comove-se com a voz de Eiko Tsukimi, cantora que ninguém escuta. Ele se nomeia seu
+    conselheiro e passa a usar táticas de guerra da China antiga para lotar os shows dela.
+
 - id: 50399
   title: Tian Guan Cifu Er
   aliases: [Heaven Official's Blessing Season 2, TGCF 2]
@@ -117,6 +204,91 @@
     Um pedido de socorro de um oficial celestial leva Xie Lian, o deus mais azarado dos céus, a se infiltrar na
     Cidade Fantasma. O lugar pertence a Hua Cheng, o temido rei dos fantasmas que ele conheceu como San Lang. A
     missão abala a confiança entre os dois e desenterra um episódio sangrento do passado de Xie Lian.
+
+- id: 50416
+  title: Skip to Loafer
+  aliases: [Skip and Loafer]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: spring
+  year: 2023
+  studios: [P.A. Works]
+  source: manga
+  genres: [drama, school, slice-of-life, seinen]
+  score: 8.1
+  synopsis: >-
+    Mitsumi Iwakura sai de uma cidadezinha litorânea para estudar em Tóquio com a vida planejada até a
+    aposentadoria, e se perde no metrô no primeiro dia. Quem a socorre é o tranquilo Sousuke Shima. Sem malícia
+    nenhuma, ela vai desarmando colegas que não tinham nada em comum e formando sua turma.
+
+- id: 50425
+  title: "Fuufu Ijou, Koibito Miman."
+  aliases: ["More Than a Married Couple, but Not Lovers"]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: fall
+  year: 2022
+  studios: [Studio Mother]
+  source: manga
+  genres: [comedy, romance, school, seinen]
+  score: 7.6
+  synopsis: >-
+    Numa escola em que os alunos simulam a vida de casados valendo nota, o introvertido Jirou é sorteado com a gyaru
+    Akari. Cada um gosta de outra pessoa, e só as melhores duplas ganham o direito de trocar de par. Eles decidem
+    então fingir o casal perfeito, e a encenação vai ficando convincente demais.
+
+- id: 50461
+  title: Otome Game Sekai wa Mob ni Kibishii Sekai desu
+  aliases: [Trapped in a Dating Sim, Mobseka]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: spring
+  year: 2022
+  studios: [ENGI]
+  source: light-novel
+  genres: [fantasy, romance, isekai, mecha, school]
+  score: 7.3
+  synopsis: >-
+    Obrigado pela irmã a zerar um jogo de namoro que detesta, um rapaz morre e renasce nele como Leon, figurante de
+    um reino onde homens comuns não valem nada. Ele usa o que sabe para obter uma nave poderosa e entra na academia
+    querendo sossego, mas não resiste a humilhar o príncipe e seus amigos.
+
+- id: 50593
+  title: "Natsu e no Tunnel, Sayonara no Deguchi"
+  aliases: ["The Tunnel to Summer, the Exit of Goodbyes"]
+  format: movie
+  episodes: 1
+  duration: 83
+  season: summer
+  year: 2022
+  studios: [CLAP]
+  source: light-novel
+  genres: [drama, mystery, romance]
+  score: 7.9
+  synopsis: >-
+    Dizem que o Túnel de Urashima devolve qualquer coisa a quem entra, e cobra em tempo: segundos lá dentro são
+    horas aqui fora. Kaoru Touno, que perdeu a irmã, encontra a passagem. A aluna nova Anzu Hanashiro, que também
+    tem um desejo, propõe que a investiguem juntos durante o verão.
+
+- id: 50594
+  title: Suzume no Tojimari
+  titlePt: Suzume
+  format: movie
+  episodes: 1
+  duration: 121
+  season: fall
+  year: 2022
+  studios: [CoMix Wave Films]
+  source: original
+  genres: [adventure, fantasy]
+  score: 8.2
+  synopsis: >-
+    A caminho da escola, em Kyushu, Suzume cruza com um rapaz que procura ruínas e acaba abrindo uma porta solitária
+    por onde escapam terremotos. Souta, encarregado de fechá-las, é transformado numa cadeirinha de três pernas por
+    um gato falante. Os dois sobem o Japão atrás do bicho, trancando porta após porta.
 
 - id: 50602
   title: Spy x Family Part 2
@@ -142,6 +314,44 @@
   soundtrack:
     - { type: opening, title: Souvenir, artist: Bump of Chicken }
     - { type: ending, title: Shikisai, artist: yama }
+
+- id: 50608
+  title: "Tokyo Revengers: Seiya Kessen-hen"
+  titlePt: "Tokyo Revengers: Confronto de Natal"
+  format: tv
+  episodes: 13
+  duration: 23
+  season: winter
+  year: 2023
+  studios: [LIDENFILMS]
+  source: manga
+  genres: [action, drama, shounen]
+  prequel: 42249
+  sequel: 54918
+  score: 7.6
+  synopsis: >-
+    O futuro continua dando errado, e desta vez a pista leva à gangue Black Dragon. De volta ao passado, Takemichi
+    conhece Hakkai Shiba, que vive com a irmã Yuzuha sob a violência do irmão mais velho, Taiju. Com Chifuyu a seu
+    lado, ele tenta impedir uma tragédia marcada para a noite de Natal.
+
+- id: 50612
+  title: "Dr. Stone: Ryuusui"
+  titlePt: "Dr. Stone: Ryusui"
+  format: special
+  episodes: 1
+  duration: 54
+  season: summer
+  year: 2022
+  studios: [TMS Entertainment]
+  source: manga
+  genres: [adventure, comedy, sci-fi, shounen]
+  prequel: 40852
+  sequel: 48549
+  score: 8.2
+  synopsis: >-
+    Para chegar ao outro lado do planeta, o Reino da Ciência precisa de um navio e de alguém que saiba comandá-lo.
+    Senku reanima Ryusui Nanami, herdeiro milionário e navegador genial que deseja tudo o que vê. Mal acorda, ele
+    reinventa o dinheiro e avisa que sem petróleo ninguém zarpa.
 
 - id: 50631
   title: "Komi-san wa, Comyushou desu. 2nd Season"
@@ -190,3 +400,37 @@
   soundtrack:
     - { type: opening, title: ALIVE, artist: ClariS }
     - { type: ending, title: Hana no Tou, artist: Sayuri }
+
+- id: 50739
+  title: Otonari no Tenshi-sama ni Itsunomanika Dame Ningen ni Sareteita Ken
+  aliases: [The Angel Next Door Spoils Me Rotten]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: winter
+  year: 2023
+  studios: [Project No.9]
+  source: light-novel
+  genres: [romance, school]
+  score: 7.8
+  synopsis: >-
+    Amane Fujimiya empresta o guarda-chuva a Mahiru Shiina, a aluna perfeita que todos chamam de anjo, e pega um
+    resfriado. Vizinha de porta, ela vem retribuir, se espanta com a bagunça e passa a trazer o jantar. Na escola
+    fingem não se conhecer; em casa, dois solitários vão baixando a guarda.
+
+- id: 50796
+  title: Kimi wa Houkago Insomnia
+  aliases: [Insomniacs After School]
+  format: tv
+  episodes: 13
+  duration: 23
+  season: spring
+  year: 2023
+  studios: [LIDENFILMS]
+  source: manga
+  genres: [romance, school, slice-of-life, seinen]
+  score: 8.1
+  synopsis: >-
+    Ganta Nakami não dorme à noite e passa o dia mal-humorado. No observatório abandonado da escola, encontra
+    cochilando a colega Isaki Magari, que esconde o mesmo problema. Para não perder o refúgio, os dois reabrem o
+    clube de astronomia e começam a usar as madrugadas em claro para fotografar o céu.

@@ -81,6 +81,39 @@
     - { type: opening, title: Dance In The Game, artist: ZAQ }
     - { type: ending, title: Hito Shibai, artist: Mai Fuchigami }
 
+- id: 51105
+  title: "NieR:Automata Ver1.1a"
+  format: tv
+  episodes: 12
+  duration: 23
+  season: winter
+  year: 2023
+  studios: [A-1 Pictures]
+  source: game
+  genres: [action, sci-fi]
+  score: 7.5
+  synopsis: >-
+    Expulsa da Terra por máquinas de origem alienígena, a humanidade manda da Lua os androides da unidade YoRHa para
+    retomar o planeta. A combatente 2B e o curioso batedor 9S, proibidos de ter emoções, apoiam a resistência entre
+    cidades em ruínas e encontram inimigos que começaram a imitar gente.
+
+- id: 51122
+  title: "Ookami to Koushinryou: Merchant Meets the Wise Wolf"
+  aliases: [Spice and Wolf 2024]
+  format: tv
+  episodes: 25
+  duration: 23
+  season: spring
+  year: 2024
+  studios: [Passione]
+  source: light-novel
+  genres: [adventure, drama, fantasy, romance]
+  score: 8.1
+  synopsis: >-
+    Ao deixar a aldeia de Pasloe, o caixeiro-viajante Lawrence leva sem saber, num feixe de trigo, a loba sábia
+    Holo. Cansada de zelar por colheitas alheias, ela quer voltar para o norte e paga a viagem farejando mentiras
+    nos negócios. A nova adaptação reconta desde o início a parceria dos dois.
+
 - id: 51179
   title: "Mushoku Tensei II: Isekai Ittara Honki Dasu"
   titlePt: "Mushoku Tensei: Jobless Reincarnation 2"
@@ -132,6 +165,42 @@
     - { type: opening, title: Minor Piece, artist: ZAQ }
     - { type: ending, title: Konsei Daikakumei, artist: Yui Ninomiya }
 
+- id: 51367
+  title: "JoJo no Kimyou na Bouken Part 6: Stone Ocean Part 2"
+  titlePt: "JoJo's Bizarre Adventure: Stone Ocean, Parte 2"
+  format: ona
+  episodes: 12
+  duration: 24
+  season: summer
+  year: 2022
+  studios: [David Production]
+  source: manga
+  genres: [action, adventure, supernatural, shounen]
+  prequel: 48661
+  sequel: 53273
+  score: 8.0
+  synopsis: >-
+    Jolyne continua presa por escolha, decidida a recuperar o disco com as memórias do pai. Ermes acerta as contas
+    que a levaram à cadeia, e o rastro de um osso de DIO conduz à ala de segurança máxima. Lá, com F.F. e o
+    apaixonado Anasui, Jolyne enfrenta os detentos enviados pelo dono do Whitesnake.
+
+- id: 51462
+  title: Isekai Nonbiri Nouka
+  aliases: [Farming Life in Another World]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: winter
+  year: 2023
+  studios: [Zero-G]
+  source: light-novel
+  genres: [fantasy, slice-of-life, isekai]
+  score: 7.5
+  synopsis: >-
+    Depois de anos num leito de hospital, Hiraku pede a um deus apenas saúde e uma roça. Recebe uma ferramenta que
+    vira qualquer outra e é deixado no meio de uma floresta temida por todos. À horta vão chegando lobos, uma aranha
+    tecelã, a vampira Ru, anjos e elfas, e quando ele vê já é chefe de uma aldeia.
+
 - id: 51535
   title: "Shingeki no Kyojin: The Final Season - Kanketsu-hen"
   titlePt: "Attack on Titan: Temporada Final, os capítulos finais"
@@ -158,3 +227,56 @@
   soundtrack:
     - { type: opening, title: Saigo no Kyojin, artist: Linked Horizon }
     - { type: ending, title: UNDER THE TREE, artist: SiM }
+
+- id: 51552
+  title: Watashi no Shiawase na Kekkon
+  titlePt: Meu Casamento Feliz
+  aliases: [My Happy Marriage]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: summer
+  year: 2023
+  studios: [Kinema Citrus]
+  source: novel
+  genres: [drama, fantasy, romance, historical]
+  sequel: 56701
+  score: 7.7
+  synopsis: >-
+    Nascida sem dons numa família de poderes sobrenaturais, Miyo Saimori é tratada como criada pela madrasta e pela
+    meia-irmã. Mandam-na como noiva a Kiyoka Kudou, militar tão frio que todas as pretendentes fugiram. Sem ter para
+    onde voltar, ela fica, e encontra nele o primeiro cuidado que recebe em anos.
+
+- id: 51815
+  title: Kubo-san wa Mob wo Yurusanai
+  aliases: [Kubo Won't Let Me Be Invisible]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: winter
+  year: 2023
+  studios: [Pine Jam]
+  source: manga
+  genres: [comedy, romance, school, seinen]
+  score: 7.6
+  synopsis: >-
+    Junta Shiraishi tem tão pouca presença que leva falta estando na sala e não aciona portas automáticas. A única
+    que sempre o enxerga é Nagisa Kubo, da carteira ao lado, que se diverte testando os limites dessa
+    invisibilidade. Com as brincadeiras dela, ele começa a viver a juventude que só via de longe.
+
+- id: 51958
+  title: Kono Subarashii Sekai ni Bakuen wo!
+  titlePt: "KonoSuba: An Explosion on This Wonderful World!"
+  format: tv
+  episodes: 12
+  duration: 23
+  season: spring
+  year: 2023
+  studios: [Drive]
+  source: light-novel
+  genres: [comedy, fantasy]
+  score: 7.5
+  synopsis: >-
+    Antes de conhecer Kazuma, Megumin era a melhor aluna da vila dos Demônios Carmesins e vivia de tomar o almoço de
+    Yunyun, sua autoproclamada rival. Salva na infância por uma maga desconhecida, ela guarda todos os pontos de
+    habilidade para aprender a Explosão, feitiço que qualquer professor chama de piada.

@@ -150,6 +150,42 @@
   soundtrack:
     - { type: opening, title: Kurae! Telepathy, artist: Maharajan }
 
+- id: 52347
+  title: "Shangri-La Frontier: Kusoge Hunter, Kamige ni Idoman to su"
+  titlePt: Shangri-La Frontier
+  format: tv
+  episodes: 25
+  duration: 24
+  season: fall
+  year: 2023
+  studios: [C2C]
+  source: web-novel
+  genres: [action, adventure, fantasy]
+  sequel: 58572
+  score: 8.1
+  synopsis: >-
+    Rakurou Hizutome só joga títulos ruins, cheios de bugs e injustiças. Para variar, experimenta o aclamado
+    Shangri-La Frontier como Sunraku, um sujeito seminu com cabeça de pássaro. Os reflexos forjados no lixo fazem
+    dele um fenômeno, e logo um dos sete monstros únicos do jogo o deixa marcado.
+
+- id: 52578
+  title: Boku no Kokoro no Yabai Yatsu
+  aliases: [The Dangers in My Heart, BokuYaba]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: spring
+  year: 2023
+  studios: [Shin-Ei Animation]
+  source: manga
+  genres: [comedy, romance, school, shounen]
+  sequel: 55690
+  score: 8.2
+  synopsis: >-
+    Kyoutarou Ichikawa se acha sombrio e perigoso, e dedica suas fantasias macabras a Anna Yamada, a modelo da
+    turma. Então a flagra devorando salgadinhos escondida na biblioteca, seu refúgio. Ela é avoada, gulosa e nada do
+    que ele imaginava, e o garoto demora a entender o nome do que está sentindo.
+
 - id: 52588
   title: Kaijuu 8-gou
   titlePt: Kaiju No. 8
@@ -201,6 +237,22 @@
     - { type: opening, title: Sleep Walking Orchestra, artist: Bump of Chicken }
     - { type: ending, title: Party!!, artist: Ryokuoushoku Shakai }
 
+- id: 52741
+  title: Undead Unluck
+  format: tv
+  episodes: 24
+  duration: 23
+  season: fall
+  year: 2023
+  studios: [David Production]
+  source: manga
+  genres: [action, comedy, supernatural, shounen]
+  score: 7.8
+  synopsis: >-
+    Quem toca a pele de Fuuko Izumo sofre um azar catastrófico, e por isso ela vive isolada. Para Andy, um imortal
+    cansado de viver, a garota é a chance de uma morte perfeita. Perseguidos por uma organização que caça gente
+    capaz de negar as regras do mundo, os dois decidem que o melhor é entrar para ela.
+
 - id: 52742
   title: "Haikyuu!! Movie: Gomisuteba no Kessen"
   titlePt: Haikyu!! A Batalha do Lixão
@@ -226,6 +278,22 @@
     - { character: Tobio Kageyama, voice: Kaito Ishikawa }
   soundtrack:
     - { type: ending, title: Orange, artist: SPYAIR }
+
+- id: 52865
+  title: Romantic Killer
+  format: ona
+  episodes: 12
+  duration: 25
+  season: fall
+  year: 2022
+  studios: [domerica]
+  source: manga
+  genres: [comedy, romance, school, shounen]
+  score: 7.9
+  synopsis: >-
+    Anzu Hoshino vive feliz com seus jogos, seu chocolate e seu gato, até a criatura mágica Riri confiscar os três
+    para forçá-la a namorar. De repente, rapazes bonitos como Tsukasa Kazuki tropeçam em seu caminho em todos os
+    clichês possíveis. Anzu declara guerra: não vai se apaixonar de jeito nenhum.
 
 - id: 52991
   title: Sousou no Frieren

@@ -1,3 +1,21 @@
+- id: 53065
+  title: Sono Bisque Doll wa Koi wo Suru Season 2
+  titlePt: My Dress-Up Darling 2
+  format: tv
+  episodes: 12
+  duration: 23
+  season: summer
+  year: 2025
+  studios: [CloverWorks]
+  source: manga
+  genres: [comedy, romance, school, seinen]
+  prequel: 48736
+  score: 8.2
+  synopsis: >-
+    Marin já sabe que está apaixonada por Gojou, mas é mais fácil falar do próximo cosplay. Novos trajes pedem novas
+    técnicas e apresentam à dupla outros praticantes do hobby. Quando chega o festival da escola, Gojou tem de
+    mostrar à turma inteira a habilidade que passou a vida escondendo.
+
 - id: 53126
   title: Yamada-kun to Lv999 no Koi wo Suru
   aliases: [My Love Story with Yamada-kun at Lv999]
@@ -49,6 +67,24 @@
     - { type: opening, title: "Michibika, Hikari", artist: DeNeel }
     - { type: ending, title: RULERS, artist: Novel Core }
 
+- id: 53273
+  title: "JoJo no Kimyou na Bouken Part 6: Stone Ocean Part 3"
+  titlePt: "JoJo's Bizarre Adventure: Stone Ocean, Parte 3"
+  format: ona
+  episodes: 14
+  duration: 24
+  season: fall
+  year: 2022
+  studios: [David Production]
+  source: manga
+  genres: [action, adventure, supernatural, shounen]
+  prequel: 51367
+  score: 8.5
+  synopsis: >-
+    O padre Pucci deixou a prisão rumo a Cabo Canaveral, onde espera a lua nova para completar o plano de DIO e
+    alcançar o que chama de paraíso. Jolyne, Ermes e Emporio precisam fugir para detê-lo, seguidos por Weather
+    Report e Anasui. A disputa de gerações da família Joestar caminha para o desfecho.
+
 - id: 53393
   title: Tengoku Daimakyou
   titlePt: Ilusão Celestial
@@ -74,6 +110,39 @@
     - { type: opening, title: innocent arrogance, artist: BiSH }
     - { type: ending, title: Daremo Karemo Dokomo Nanimo Shiranai, artist: ASOBI Doumei }
 
+- id: 53411
+  title: Buddy Daddies
+  format: tv
+  episodes: 12
+  duration: 23
+  season: winter
+  year: 2023
+  studios: [P.A. Works]
+  source: original
+  genres: [action, comedy]
+  score: 8.0
+  synopsis: >-
+    Kazuki e Rei dividem o apartamento e os serviços de matador de aluguel. Numa missão de Natal, a pequena Miri, de
+    quatro anos, aparece no meio do tiroteio procurando o pai, e os dois acabam levando-a para casa. Vaga na creche,
+    birra e lancheira se mostram mais difíceis que qualquer contrato.
+
+- id: 53446
+  title: Tondemo Skill de Isekai Hourou Meshi
+  aliases: [Campfire Cooking in Another World with My Absurd Skill]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: winter
+  year: 2023
+  studios: [MAPPA]
+  source: light-novel
+  genres: [adventure, comedy, fantasy, gourmet, isekai]
+  score: 7.6
+  synopsis: >-
+    Invocado por engano junto com três heróis, o assalariado Mukouda só ganhou a habilidade de fazer compras num
+    supermercado online. Ele escapa da corte e cai na estrada. O cheiro de sua comida atrai Fel, um lobo lendário
+    que se declara seu familiar em troca de três refeições por dia, e depois o slime Sui.
+
 - id: 53447
   title: Tu Bian Yingxiong X
   titlePt: To Be Hero X
@@ -97,6 +166,41 @@
   soundtrack:
     - { type: opening, title: INERTIA, artist: "SawanoHiroyuki[nZk]:Rei" }
     - { type: ending, title: KONTINUUM, artist: SennaRin }
+
+- id: 53580
+  title: Tensei shitara Slime Datta Ken 3rd Season
+  titlePt: That Time I Got Reincarnated as a Slime 3
+  format: tv
+  episodes: 24
+  duration: 23
+  season: spring
+  year: 2024
+  studios: ["8bit"]
+  source: light-novel
+  genres: [action, comedy, fantasy, isekai]
+  prequel: 41487
+  score: 7.7
+  synopsis: >-
+    Reconhecido como Lorde Demônio, Rimuru quer consolidar Tempest com estradas, comércio e uma grande festa de
+    apresentação ao mundo. Antes, precisa se entender com a Santa Igreja, que vê nos monstros um inimigo, e com a
+    paladina Hinata Sakaguchi. Há quem lucre se os dois voltarem a cruzar espadas.
+
+- id: 53613
+  title: Dead Mount Death Play
+  format: tv
+  episodes: 12
+  duration: 23
+  season: spring
+  year: 2023
+  studios: [Geek Toys]
+  source: manga
+  genres: [action, fantasy, supernatural, seinen]
+  sequel: 54743
+  score: 7.3
+  synopsis: >-
+    No instante em que seria destruído por um herói, o necromante conhecido como Deus Cadáver escapa para outro
+    mundo e acorda em Shinjuku, no corpo de Polka Shinoyama, um garoto recém-assassinado. Ele só quer uma vida
+    tranquila, mas a matadora Misaki ainda está por perto e o submundo logo nota seus poderes.
 
 - id: 53887
   title: Spy x Family Season 2

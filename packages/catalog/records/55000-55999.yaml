@@ -1,3 +1,22 @@
+- id: 55644
+  title: "Dr. Stone: New World Part 2"
+  titlePt: "Dr. Stone 3, Parte 2"
+  format: tv
+  episodes: 11
+  duration: 24
+  season: fall
+  year: 2023
+  studios: [TMS Entertainment]
+  source: manga
+  genres: [adventure, comedy, sci-fi, shounen]
+  prequel: 48549
+  sequel: 57592
+  score: 8.3
+  synopsis: >-
+    Na Ilha do Tesouro, Senku enfrenta um reino que possui a arma da petrificação e já a usou contra sua tripulação.
+    Com Kohaku infiltrada no palácio e um laboratório móvel como único trunfo, ele trabalha para reanimar os amigos
+    e construir um drone capaz de tomar o artefato do ministro Ibara.
+
 - id: 55690
   title: Boku no Kokoro no Yabai Yatsu 2nd Season
   titlePt: The Dangers in My Heart 2ª temporada
@@ -100,6 +119,23 @@
   soundtrack:
     - { type: opening, title: Bling-Bang-Bang-Born, artist: Creepy Nuts }
     - { type: ending, title: Tokyo's Way!, artist: Shiritsu Ebisu Chuugaku }
+
+- id: 55866
+  title: Yubisaki to Renren
+  aliases: [A Sign of Affection]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: winter
+  year: 2024
+  studios: [Ajia-do]
+  source: manga
+  genres: [romance, shoujo]
+  score: 8.2
+  synopsis: >-
+    Yuki é universitária, surda de nascença, e vive num círculo pequeno e seguro. No trem, recebe ajuda de Itsuomi,
+    veterano poliglota que viaja o mundo de mochila e não sabe nada de língua de sinais. Curioso, ele pede para
+    entrar no mundo dela, e Yuki percebe que quer conhecer o dele também.
 
 - id: 55888
   title: "Mushoku Tensei II: Isekai Ittara Honki Dasu Part 2"

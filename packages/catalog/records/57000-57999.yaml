@@ -1,3 +1,20 @@
+- id: 57181
+  title: Ao no Hako
+  titlePt: Blue Box
+  format: tv
+  episodes: 25
+  duration: 23
+  season: fall
+  year: 2024
+  studios: [Telecom Animation Film]
+  source: manga
+  genres: [romance, sports, school, shounen]
+  score: 8.2
+  synopsis: >-
+    Taiki Inomata chega cedo ao treino de badminton só para dividir o ginásio com Chinatsu Kano, a estrela do
+    basquete. Quando os pais dela se mudam para o exterior, Chinatsu vai morar justamente na casa dele. Taiki
+    resolve chegar ao campeonato nacional antes de se declarar, sob o olhar da amiga Hina.
+
 - id: 57334
   title: Dandadan
   titlePt: DAN DA DAN
@@ -23,6 +40,24 @@
   soundtrack:
     - { type: opening, title: Otonoke, artist: Creepy Nuts }
     - { type: ending, title: TAIDADA, artist: ZUTOMAYO }
+
+- id: 57524
+  title: Make Heroine ga Oosugiru!
+  titlePt: "Makeine: Too Many Losing Heroines!"
+  aliases: [Makeine]
+  format: tv
+  episodes: 12
+  duration: 24
+  season: summer
+  year: 2024
+  studios: [A-1 Pictures]
+  source: light-novel
+  genres: [comedy, romance, school]
+  score: 8.1
+  synopsis: >-
+    Kazuhiko Nukumizu se orgulha de ser figurante até presenciar, numa lanchonete, a popular Anna Yanami perder o
+    amigo de infância para outra. Ele ainda paga a conta. Logo se vê como confidente também da atleta Lemon e da
+    tímida Komari, todas do lado derrotado de suas próprias comédias românticas.
 
 - id: 57555
   title: "Chainsaw Man Movie: Reze-hen"
@@ -50,6 +85,24 @@
   soundtrack:
     - { type: opening, title: IRIS OUT, artist: Kenshi Yonezu }
     - { type: ending, title: JANE DOE, artist: Kenshi Yonezu e Hikaru Utada }
+
+- id: 57592
+  title: "Dr. Stone: Science Future"
+  titlePt: Dr. Stone 4
+  format: tv
+  episodes: 12
+  duration: 24
+  season: winter
+  year: 2025
+  studios: [TMS Entertainment]
+  source: manga
+  genres: [adventure, comedy, sci-fi, shounen]
+  prequel: 55644
+  score: 8.2
+  synopsis: >-
+    O próximo destino do Reino da Ciência é a Lua, e construir um foguete exige fundar cidades pelo mundo. A
+    primeira parada do Perseus é a América, onde Senku quer milho para produzir fluido de reanimação em massa. Só
+    que alguém despertou por lá também, e já tem metralhadoras e aviões.
 
 - id: 57647
   title: "Uma Musume: Pretty Derby - Shin Jidai no Tobira"

@@ -1,3 +1,37 @@
+- id: 58059
+  title: Tsue to Tsurugi no Wistoria
+  titlePt: "Wistoria: Wand and Sword"
+  format: tv
+  episodes: 12
+  duration: 23
+  season: summer
+  year: 2024
+  studios: [Actas, Bandai Namco Pictures]
+  source: manga
+  genres: [action, adventure, fantasy, school, shounen]
+  score: 7.9
+  synopsis: >-
+    Will Serfort prometeu alcançar a amiga Elfaria no topo da torre dos maiores magos, mas não consegue lançar um
+    único feitiço. Motivo de piada na academia, ele junta créditos do jeito que pode: descendo à masmorra com uma
+    espada e derrubando monstros que seus colegas talentosos não ousam encarar.
+
+- id: 58426
+  title: Shikanoko Nokonoko Koshitantan
+  aliases: [My Deer Friend Nokotan]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: summer
+  year: 2024
+  studios: [Wit Studio]
+  source: manga
+  genres: [comedy, school, shounen]
+  score: 7.0
+  synopsis: >-
+    Torako Koshi construiu uma imagem de aluna perfeita para enterrar o passado de delinquente. Tudo desaba quando
+    ela resgata dos fios elétricos Noko Shikanoko, uma menina com chifres de cervo que fareja seu segredo. Logo é
+    presidente do Clube do Cervo e a única na escola a achar que há algo de errado.
+
 - id: 58514
   title: Kusuriya no Hitorigoto 2nd Season
   titlePt: Diários de uma Apotecária 2ª temporada
@@ -51,6 +85,24 @@
     - { type: opening, title: ReawakeR, artist: LiSA feat. Felix }
     - { type: ending, title: UN-APEX, artist: TK from Ling tosite sigure }
 
+- id: 58572
+  title: "Shangri-La Frontier: Kusoge Hunter, Kamige ni Idoman to su 2nd Season"
+  titlePt: Shangri-La Frontier 2
+  format: tv
+  episodes: 25
+  duration: 24
+  season: fall
+  year: 2024
+  studios: [C2C]
+  source: web-novel
+  genres: [action, adventure, fantasy]
+  prequel: 52347
+  score: 8.2
+  synopsis: >-
+    A fama de Sunraku corre o servidor, e os grandes clãs querem saber o que ele descobriu sobre os monstros únicos.
+    Com a coelha Emul no ombro, ele sai atrás de materiais para novas armas e de parceiros em outros jogos. A marca
+    de Lycagon continua em seu corpo, lembrando que há uma revanche pendente.
+
 - id: 58788
   title: Ikoku Nikki
   aliases: [Journal with Witch]
@@ -74,6 +126,24 @@
   soundtrack:
     - { type: opening, title: Sonare, artist: TOMOO }
     - { type: ending, title: Kotozute, artist: Bialystocks }
+
+- id: 58913
+  title: Hikaru ga Shinda Natsu
+  titlePt: O Verão em que Hikaru Morreu
+  aliases: [The Summer Hikaru Died]
+  format: tv
+  episodes: 12
+  duration: 23
+  season: summer
+  year: 2025
+  studios: [CygamesPictures]
+  source: manga
+  genres: [horror, mystery, supernatural, seinen]
+  score: 8.0
+  synopsis: >-
+    Hikaru sumiu por uma semana na montanha e voltou com o mesmo rosto, a mesma voz e as mesmas lembranças. Só
+    Yoshiki, seu melhor amigo, percebe que aquilo não é ele. Incapaz de encarar a perda, aceita manter a coisa por
+    perto, enquanto acontecimentos estranhos se espalham pela aldeia no calor do verão.
 
 - id: 58939
   title: Sakamoto Days

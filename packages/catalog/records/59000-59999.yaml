@@ -1,3 +1,20 @@
+- id: 59027
+  title: Spy x Family Season 3
+  format: tv
+  episodes: 13
+  duration: 24
+  season: fall
+  year: 2025
+  studios: [Wit Studio, CloverWorks]
+  source: manga
+  genres: [action, comedy, shounen]
+  prequel: 53887
+  score: 8.2
+  synopsis: >-
+    Os Forger seguem equilibrando espionagem, assassinatos e lição de casa. Anya tenta juntar estrelas e se
+    aproximar de Damian sem acumular mais advertências, e Yor cuida de seu papel de mãe. Desta vez a série também
+    olha para trás, para a infância na guerra que transformou um menino no agente Twilight.
+
 - id: 59062
   title: Gachiakuta
   format: tv
@@ -20,6 +37,24 @@
   soundtrack:
     - { type: opening, title: HUGs, artist: Paledusk }
     - { type: ending, title: Tomoshibi, artist: DUSTCELL }
+
+- id: 59177
+  title: Kaijuu 8-gou 2nd Season
+  titlePt: Kaiju No. 8 2
+  format: tv
+  episodes: 11
+  duration: 23
+  season: summer
+  year: 2025
+  studios: [Production I.G]
+  source: manga
+  genres: [action, sci-fi, military, shounen]
+  prequel: 52588
+  score: 7.8
+  synopsis: >-
+    Com o segredo revelado, Kafka é mantido vivo como arma da Força de Defesa e transferido para a Primeira Divisão.
+    Seu novo capitão é Gen Narumi, um viciado em jogos que só respeita resultados. Ao lado de Kikoru, ele precisa
+    provar que controla o monstro, enquanto o Kaiju Nº 9 aprende a cada ataque.
 
 - id: 59192
   title: "Kimetsu no Yaiba Movie 1: Mugenjou-hen - Akaza Sairai"
@@ -74,6 +109,23 @@
     - { character: Levi, voice: Hiroshi Kamiya }
   soundtrack:
     - { type: ending, title: Nisennen... Moshiku wa... Nimannen-go no Kimi e..., artist: Linked Horizon }
+
+- id: 59845
+  title: Kaoru Hana wa Rin to Saku
+  aliases: [The Fragrant Flower Blooms with Dignity]
+  format: tv
+  episodes: 13
+  duration: 23
+  season: summer
+  year: 2025
+  studios: [CloverWorks]
+  source: manga
+  genres: [drama, romance, school, shounen]
+  score: 8.6
+  synopsis: >-
+    Alto, loiro e de cara fechada, Rintaro Tsumugi está acostumado a assustar as pessoas. Kaoruko Waguri, cliente
+    fiel da confeitaria de sua família, é a primeira a dizer que nunca teve medo dele. Só que ela estuda no refinado
+    colégio feminino vizinho, que despreza a escola de Rintaro e mantém as cortinas fechadas.
 
 - id: 59978
   title: Sousou no Frieren 2nd Season
