@@ -17,6 +17,7 @@ export async function runDemo(serverEntry: string): Promise<void> {
   };
   const options = { env, extendEnv: false, stderr: 'inherit', buffer: false } as const;
   const server = execa(process.execPath, [serverEntry, 'start'], { ...options, reject: false });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => server.kill());
   for await (const line of server) {
     const url = /listening on ([^"]+)/.exec(line)?.[1];
     if (!url) continue;
